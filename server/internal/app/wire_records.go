@@ -1,0 +1,5 @@
+package app
+
+func (a *App) wireRecords() error {
+	return nil
+}

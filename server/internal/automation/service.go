@@ -1,0 +1,5 @@
+// Package automation keeps the automation templates and their scheduled sends.
+package automation
+
+// Service keeps the automation templates and their scheduled sends.
+type Service struct{}

@@ -1,0 +1,21 @@
+package display
+
+import (
+	"fmt"
+
+	"github.com/bojanz/currency"
+)
+
+// FormatMoney returns text such as "€420" or "$99.50". It panics on an unknown currencyCode,
+// which the profile refuses on save.
+func FormatMoney(amountMinor int64, currencyCode string) string {
+	amount, err := currency.NewAmountFromInt64(amountMinor, currencyCode)
+	if err != nil {
+		panic(fmt.Errorf("format amount in currency %q: %w", currencyCode, err))
+	}
+	formatter := currency.NewFormatter(currency.NewLocale("en"))
+	if amount.Equal(amount.RoundTo(0, currency.RoundDown)) {
+		formatter.MinDigits = 0
+	}
+	return formatter.Format(amount)
+}

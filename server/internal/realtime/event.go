@@ -1,0 +1,43 @@
+package realtime
+
+import (
+	"encoding/json"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"needlebook/server/internal/database"
+)
+
+// NotifyChannel is the PostgreSQL channel that carries events between replicas.
+const NotifyChannel = "realtime_events"
+
+// EventType names an event. ResourceID is the ID of the message, request or notification.
+type EventType string
+
+// The values of EventType.
+const (
+	MessageNew      EventType = "message.new"
+	MessageState    EventType = "message.state"
+	RequestUpdated  EventType = "request.updated"
+	NotificationNew EventType = "notification.new"
+	// SessionsRevoked closes the sockets of the artist. Apps whose session is valid reconnect.
+	SessionsRevoked EventType = "sessions.revoked"
+)
+
+// Event tells the apps of one artist that a row changed. It carries IDs only.
+type Event struct {
+	Type       EventType `json:"type"`
+	ArtistID   uuid.UUID `json:"artistId"`
+	ResourceID uuid.UUID `json:"resourceId"`
+}
+
+// Publish sends an event to the sockets of artistID, on every replica, when tx commits.
+func Publish(tx *gorm.DB, eventType EventType, artistID, resourceID uuid.UUID) error {
+	payload, err := json.Marshal(Event{Type: eventType, ArtistID: artistID, ResourceID: resourceID})
+	if err != nil {
+		return fmt.Errorf("encode %s event: %w", eventType, err)
+	}
+	return database.Notify(tx, NotifyChannel, string(payload))
+}

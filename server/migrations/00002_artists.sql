@@ -1,0 +1,117 @@
+-- +goose Up
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE EXTENSION IF NOT EXISTS unaccent;
+CREATE EXTENSION IF NOT EXISTS btree_gin;
+
+-- unaccent is only STABLE. Naming its dictionary makes it safe for a generated column.
+CREATE FUNCTION normalize_search_text(value text) RETURNS text
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
+    RETURN lower(public.unaccent('public.unaccent', value));
+
+CREATE TABLE artists (
+    id                    uuid PRIMARY KEY,
+    auth_user_id          uuid NOT NULL UNIQUE REFERENCES users ON DELETE CASCADE,
+    display_name          text NOT NULL,
+    handle                text NOT NULL UNIQUE,
+    timezone              text NOT NULL,
+    city                  text NOT NULL,
+    bio                   text NOT NULL,
+    avatar_image_id       uuid,
+    style_tags            jsonb NOT NULL,
+    policies              text NOT NULL,
+    published             boolean NOT NULL,
+    studio_address        text NOT NULL,
+    currency              text NOT NULL,
+    clock_format          text NOT NULL,
+    payment_instructions  text NOT NULL,
+    deposit_due_hours     integer NOT NULL,
+    intake_mode           text NOT NULL,
+    intake_opens_at       timestamptz,
+    intake_closes_at      timestamptz,
+    created_at            timestamptz NOT NULL,
+    deletion_requested_at timestamptz
+);
+
+CREATE TABLE faqs (
+    id        uuid PRIMARY KEY,
+    artist_id uuid NOT NULL REFERENCES artists ON DELETE CASCADE,
+    question  text NOT NULL,
+    answer    text NOT NULL,
+    position  integer NOT NULL,
+    UNIQUE (artist_id, position)
+);
+
+CREATE TABLE images (
+    id          uuid PRIMARY KEY,
+    artist_id   uuid NOT NULL REFERENCES artists ON DELETE CASCADE,
+    request_id  uuid,
+    is_public   boolean NOT NULL,
+    attached_at timestamptz,
+    created_at  timestamptz NOT NULL
+);
+CREATE INDEX ON images (artist_id);
+CREATE INDEX ON images (request_id);
+CREATE INDEX ON images (created_at) WHERE attached_at IS NULL;
+ALTER TABLE artists ADD FOREIGN KEY (avatar_image_id) REFERENCES images ON DELETE SET NULL;
+CREATE INDEX ON artists (avatar_image_id);
+
+CREATE TABLE form_versions (
+    id         uuid PRIMARY KEY,
+    artist_id  uuid NOT NULL REFERENCES artists ON DELETE CASCADE,
+    purpose    text NOT NULL,
+    version    integer NOT NULL,
+    text       text NOT NULL,
+    is_current boolean NOT NULL,
+    created_at timestamptz NOT NULL,
+    UNIQUE (artist_id, purpose, version)
+);
+CREATE UNIQUE INDEX ON form_versions (artist_id, purpose) WHERE is_current;
+
+CREATE TABLE questions (
+    id              uuid PRIMARY KEY,
+    form_version_id uuid NOT NULL REFERENCES form_versions ON DELETE CASCADE,
+    kind            text NOT NULL,
+    preset_key      text,
+    label           text NOT NULL,
+    type            text NOT NULL,
+    required        boolean NOT NULL,
+    options         jsonb NOT NULL,
+    position        integer NOT NULL,
+    UNIQUE (form_version_id, position)
+);
+
+CREATE TABLE clients (
+    id                   uuid PRIMARY KEY,
+    artist_id            uuid NOT NULL REFERENCES artists ON DELETE CASCADE,
+    name                 text NOT NULL,
+    search_name          text GENERATED ALWAYS AS (normalize_search_text(name)) STORED,
+    email                text,
+    whatsapp_number      text,
+    preferred_channel    text,
+    whatsapp_consent_at  timestamptz,
+    notes                text NOT NULL,
+    allergies            text NOT NULL,
+    is_submission_denied boolean NOT NULL,
+    created_at           timestamptz NOT NULL
+);
+CREATE INDEX ON clients (artist_id, search_name, id);
+CREATE INDEX ON clients USING gin (artist_id, search_name gin_trgm_ops);
+CREATE INDEX ON clients (artist_id, email);
+CREATE INDEX ON clients (whatsapp_number) WHERE whatsapp_number IS NOT NULL;
+
+CREATE TABLE flash_designs (
+    id            uuid PRIMARY KEY,
+    artist_id     uuid NOT NULL REFERENCES artists ON DELETE CASCADE,
+    image_id      uuid NOT NULL REFERENCES images ON DELETE CASCADE,
+    title         text NOT NULL,
+    size_cm       double precision NOT NULL,
+    price_minor   bigint NOT NULL,
+    currency      text NOT NULL,
+    duration_min  integer NOT NULL,
+    is_repeatable boolean NOT NULL,
+    is_taken      boolean NOT NULL,
+    archived_at   timestamptz,
+    created_at    timestamptz NOT NULL
+);
+CREATE INDEX ON flash_designs (artist_id);
+CREATE INDEX ON flash_designs (image_id);
