@@ -1,5 +1,14 @@
-// Package consent keeps consent forms and signed records.
+// Package consent holds the consent form of an artist and the records that clients sign.
 package consent
 
-// Service keeps consent forms and signed records.
-type Service struct{}
+import (
+	"gorm.io/gorm"
+
+	"needlebook/server/internal/clock"
+)
+
+// Service reads and writes consent forms and records.
+type Service struct {
+	DB    *gorm.DB
+	Clock clock.Clock
+}
