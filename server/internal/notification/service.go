@@ -1,5 +1,16 @@
-// Package notification keeps the notification feed of each artist.
+// Package notification keeps the feed of each artist, and hands it to phones and to email.
 package notification
 
-// Service keeps the notification feed of each artist.
-type Service struct{}
+import (
+	"gorm.io/gorm"
+
+	"needlebook/server/internal/clock"
+	"needlebook/server/internal/delivery"
+)
+
+// Service keeps the notification feed.
+type Service struct {
+	DB         *gorm.DB
+	Clock      clock.Clock
+	Deliveries *delivery.Service
+}
