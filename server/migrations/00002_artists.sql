@@ -8,6 +8,20 @@ CREATE FUNCTION normalize_search_text(value text) RETURNS text
     LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
     RETURN lower(public.unaccent('public.unaccent', value));
 
+-- Wildcards are escaped after normalisation, which can produce them from their full-width forms.
+CREATE FUNCTION build_search_pattern(value text) RETURNS text
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
+    RETURN '%' || regexp_replace(normalize_search_text(value), '[\\%_]', '\\\&', 'g') || '%';
+
+-- The hash has no key, so that opt-outs and reserved handles survive a change of SECRET_KEY.
+CREATE FUNCTION hash_text(value text) RETURNS bytea
+    LANGUAGE sql STABLE PARALLEL SAFE STRICT
+    RETURN sha256(convert_to(value, 'UTF8'));
+
+CREATE TABLE reserved_handles (
+    handle_hash bytea PRIMARY KEY
+);
+
 CREATE TABLE artists (
     id                    uuid PRIMARY KEY,
     auth_user_id          uuid NOT NULL UNIQUE REFERENCES users ON DELETE CASCADE,
@@ -28,6 +42,8 @@ CREATE TABLE artists (
     intake_mode           text NOT NULL,
     intake_opens_at       timestamptz,
     intake_closes_at      timestamptz,
+    intake_closed_at      timestamptz,
+    intake_opening_number integer NOT NULL DEFAULT 0,
     created_at            timestamptz NOT NULL,
     deletion_requested_at timestamptz
 );
@@ -54,6 +70,23 @@ CREATE INDEX ON images (request_id);
 CREATE INDEX ON images (created_at) WHERE attached_at IS NULL;
 ALTER TABLE artists ADD FOREIGN KEY (avatar_image_id) REFERENCES images ON DELETE SET NULL;
 CREATE INDEX ON artists (avatar_image_id);
+
+CREATE TABLE image_erasures (
+    image_id uuid PRIMARY KEY
+);
+
+-- +goose StatementBegin
+CREATE FUNCTION queue_image_erasure() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    INSERT INTO image_erasures VALUES (OLD.id) ON CONFLICT DO NOTHING;
+    RETURN NULL;
+END
+$$;
+-- +goose StatementEnd
+
+-- A trigger also sees the rows that a cascade deletes.
+CREATE TRIGGER queue_image_erasure AFTER DELETE ON images
+    FOR EACH ROW EXECUTE FUNCTION queue_image_erasure();
 
 CREATE TABLE form_versions (
     id         uuid PRIMARY KEY,
@@ -99,6 +132,15 @@ CREATE INDEX ON clients USING gin (artist_id, search_name gin_trgm_ops);
 CREATE INDEX ON clients (artist_id, email);
 CREATE INDEX ON clients (whatsapp_number) WHERE whatsapp_number IS NOT NULL;
 
+-- An email opt-out belongs to one artist. A WhatsApp opt-out has no artist and applies to all.
+CREATE TABLE opt_outs (
+    artist_id    uuid REFERENCES artists ON DELETE CASCADE,
+    address_hash bytea NOT NULL,
+    UNIQUE (address_hash, artist_id)
+);
+CREATE INDEX ON opt_outs (artist_id);
+CREATE UNIQUE INDEX ON opt_outs (address_hash) WHERE artist_id IS NULL;
+
 CREATE TABLE flash_designs (
     id            uuid PRIMARY KEY,
     artist_id     uuid NOT NULL REFERENCES artists ON DELETE CASCADE,
@@ -109,7 +151,8 @@ CREATE TABLE flash_designs (
     currency      text NOT NULL,
     duration_min  integer NOT NULL,
     is_repeatable boolean NOT NULL,
-    is_taken      boolean NOT NULL,
+    booking_count integer NOT NULL DEFAULT 0,
+    is_taken      boolean GENERATED ALWAYS AS (NOT is_repeatable AND booking_count > 0) STORED,
     archived_at   timestamptz,
     created_at    timestamptz NOT NULL
 );

@@ -46,6 +46,10 @@ type Artist struct {
 	IntakeMode          IntakeMode
 	IntakeOpensAt       *time.Time
 	IntakeClosesAt      *time.Time
+	// IntakeClosedAt is the last closing at the time that the intake setting was saved.
+	IntakeClosedAt *time.Time
+	// IntakeOpeningNumber identifies the current or scheduled opening. It only increases.
+	IntakeOpeningNumber int
 	CreatedAt           time.Time
 	DeletionRequestedAt *time.Time
 }

@@ -17,7 +17,8 @@ type FlashDesign struct {
 	Currency     string
 	DurationMin  int
 	IsRepeatable bool
-	IsTaken      bool
-	ArchivedAt   *time.Time
-	CreatedAt    time.Time
+	// IsTaken is computed by the database: the design is a one-off and has been booked.
+	IsTaken    bool `gorm:"->"`
+	ArchivedAt *time.Time
+	CreatedAt  time.Time
 }

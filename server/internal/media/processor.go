@@ -1,0 +1,134 @@
+package media
+
+import (
+	"bytes"
+	"context"
+	"fmt"
+	"image"
+	"image/color"
+	"io"
+	"runtime"
+
+	"github.com/kovidgoyal/imaging"
+	"github.com/kovidgoyal/imaging/prism/meta"
+	"github.com/kovidgoyal/imaging/prism/meta/autometa"
+	"golang.org/x/sync/semaphore"
+)
+
+const (
+	imageEdge     = 1600
+	thumbnailEdge = 480
+	jpegQuality   = 82
+)
+
+// Processor converts uploads to JPEG variants. The images that it holds at one time total at
+// most maxPixelCount, and it leaves one CPU to other requests.
+type Processor struct {
+	pixelBudget *semaphore.Weighted
+	// minWeight limits the number of small images that are processed concurrently.
+	minWeight int64
+}
+
+// NewProcessor returns a processor sized for the CPUs of this process.
+func NewProcessor() *Processor {
+	// By default, imaging spreads each image over every CPU.
+	imaging.SetMaxProcs(1)
+	concurrency := int64(max(1, runtime.GOMAXPROCS(0)-1))
+	return &Processor{pixelBudget: semaphore.NewWeighted(maxPixelCount), minWeight: maxPixelCount / concurrency}
+}
+
+// encodeVariants returns source as upright sRGB JPEG files without metadata.
+func (p *Processor) encodeVariants(ctx context.Context, source *io.SectionReader) (map[variant][]byte, error) {
+	pixelCount, err := inspectHeader(source)
+	if err != nil {
+		return nil, err
+	}
+	weight := max(pixelCount, p.minWeight)
+	if err := p.pixelBudget.Acquire(ctx, weight); err != nil {
+		return nil, fmt.Errorf("wait for image processor: %w", err)
+	}
+	defer p.pixelBudget.Release(weight)
+
+	normalized, err := decodeNormalized(source)
+	if err != nil {
+		return nil, err
+	}
+	imageJPEG, err := encodeJPEG(normalized)
+	if err != nil {
+		return nil, err
+	}
+	thumbnailJPEG, err := encodeJPEG(downscaleImage(normalized, thumbnailEdge, imaging.Linear))
+	if err != nil {
+		return nil, err
+	}
+	return map[variant][]byte{variantImage: imageJPEG, variantThumbnail: thumbnailJPEG}, nil
+}
+
+// decodeNormalized downscales before it converts and rotates. The decode options of imaging work
+// in the opposite order, which copies the full-size image at each step.
+func decodeNormalized(source *io.SectionReader) (image.Image, error) {
+	metadata, _, err := autometa.Load(rewindSource(source))
+	if err != nil || metadata == nil {
+		return nil, errDamaged
+	}
+	// The pixel limit covers one frame, and imaging would decode them all.
+	if metadata.HasFrames {
+		return nil, errAnimated
+	}
+	// imaging converts a CICP colour space, which overrides an ICC profile, only while decoding.
+	colorSpace := imaging.NO_CHANGE_OF_COLORSPACE
+	if metadata.CICP.IsSet {
+		colorSpace = imaging.SRGB_COLORSPACE
+	}
+	decoded, err := imaging.Decode(rewindSource(source),
+		imaging.Backends(imaging.GO_IMAGE), imaging.ColorSpace(colorSpace), imaging.AutoOrientation(false))
+	if err != nil {
+		return nil, errDamaged
+	}
+
+	result := downscaleImage(decoded, imageEdge, imaging.CatmullRom)
+	if !metadata.CICP.IsSet {
+		result = applyICCProfile(result, metadata)
+	}
+	if !imaging.IsOpaque(result) {
+		result = imaging.PasteOntoBackground(result, color.White)
+	}
+	return applyOrientation(result, metadata), nil
+}
+
+func downscaleImage(source image.Image, maxEdge int, filter imaging.ResampleFilter) image.Image {
+	size := source.Bounds().Size()
+	switch {
+	case max(size.X, size.Y) <= maxEdge:
+		return source
+	case size.X >= size.Y:
+		return imaging.ResizeWithOpacity(source, maxEdge, 0, filter, imaging.IsOpaque(source))
+	default:
+		return imaging.ResizeWithOpacity(source, 0, maxEdge, filter, imaging.IsOpaque(source))
+	}
+}
+
+// applyICCProfile converts source to sRGB. Like a browser, it ignores a profile that it cannot use.
+func applyICCProfile(source image.Image, metadata *meta.Data) image.Image {
+	profile, err := metadata.ICCProfile()
+	if err != nil || profile == nil {
+		return source
+	}
+	converted, err := imaging.ConvertToSRGB(profile, imaging.Relative, true, source)
+	if err != nil {
+		return source
+	}
+	return converted
+}
+
+func encodeJPEG(source image.Image) ([]byte, error) {
+	// The encoder reads other pixel formats through an interface call per pixel.
+	if _, isYCbCr := source.(*image.YCbCr); !isYCbCr {
+		source = imaging.AsNRGBA(source)
+	}
+	var buffer bytes.Buffer
+	if err := imaging.Encode(&buffer, source, imaging.JPEG, imaging.JPEGQuality(jpegQuality)); err != nil {
+		return nil, fmt.Errorf("encode JPEG: %w", err)
+	}
+	return buffer.Bytes(), nil
+}
