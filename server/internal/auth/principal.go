@@ -2,6 +2,9 @@ package auth
 
 import (
 	"context"
+	"database/sql"
+	"errors"
+	"fmt"
 
 	"github.com/google/uuid"
 
@@ -18,7 +21,23 @@ type Principal struct {
 	ArtistID  uuid.UUID
 }
 
-// Authenticate returns the holder of accessToken.
-func (s *Service) Authenticate(_ context.Context, _ string) (Principal, error) {
-	return Principal{}, ErrUnauthenticated
+// Authenticate returns the holder of accessToken. It reads the session, in one statement, so that
+// a revocation takes effect at once on every replica.
+func (s *Service) Authenticate(ctx context.Context, accessToken string) (Principal, error) {
+	claims, isValid := s.parseToken(accessTokenKind, accessToken)
+	if !isValid {
+		return Principal{}, ErrUnauthenticated
+	}
+	principal := Principal{SessionID: claims.SessionID}
+	err := s.DB.WithContext(ctx).Raw(`
+		SELECT sessions.user_id, artists.id
+		FROM sessions LEFT JOIN artists ON artists.auth_user_id = sessions.user_id
+		WHERE sessions.id = ?`, claims.SessionID).Row().Scan(&principal.UserID, &principal.ArtistID)
+	if errors.Is(err, sql.ErrNoRows) {
+		return Principal{}, ErrUnauthenticated
+	}
+	if err != nil {
+		return Principal{}, fmt.Errorf("load session %s: %w", claims.SessionID, err)
+	}
+	return principal, nil
 }
