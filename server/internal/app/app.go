@@ -6,8 +6,11 @@ import (
 	"database/sql"
 	"errors"
 	"fmt"
+	"log/slog"
+	"net/http"
 
 	"github.com/gin-gonic/gin"
+	"github.com/prometheus/client_golang/prometheus"
 	"gorm.io/gorm"
 
 	"needlebook/server/internal/api"
@@ -27,21 +30,26 @@ type Dependencies struct {
 	// Channels has no WhatsApp entry when WhatsApp is not configured.
 	Channels   map[model.Channel]delivery.MessageChannel
 	BcryptCost int
+	// AccessLogger receives one record per request. With nil, none is written.
+	AccessLogger *slog.Logger
 }
 
 // App is one wired replica.
 type App struct {
-	Router   *gin.Engine
-	Services *service.Set
-	DB       *gorm.DB
+	Router         *gin.Engine
+	Services       *service.Set
+	DB             *gorm.DB
+	Statements     *database.StatementCounter
+	MetricsHandler http.Handler
 
-	settings     config.Config
-	dependencies Dependencies
-	pool         *sql.DB
-	clock        clock.Clock
-	signer       token.Signer
-	links        link.Builder
-	apiServer    *api.Server
+	settings         config.Config
+	dependencies     Dependencies
+	pool             *sql.DB
+	clock            clock.Clock
+	signer           token.Signer
+	links            link.Builder
+	apiServer        *api.Server
+	requestDurations *prometheus.HistogramVec
 
 	jobs                 []job
 	workers              []func(context.Context)
@@ -50,7 +58,8 @@ type App struct {
 
 // New connects to the migrated database that settings names and wires a replica.
 func New(ctx context.Context, settings config.Config, dependencies Dependencies) (*App, error) {
-	pool, err := database.OpenPool(ctx, settings.DatabaseURL, settings.DatabaseMaxConnections)
+	statements := &database.StatementCounter{}
+	pool, err := database.OpenPool(ctx, settings.DatabaseURL, settings.DatabaseMaxConnections, statements)
 	if err != nil {
 		return nil, err
 	}
@@ -64,6 +73,7 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 	a := &App{
 		Services:             services,
 		DB:                   db,
+		Statements:           statements,
 		settings:             settings,
 		dependencies:         dependencies,
 		pool:                 pool,
@@ -75,6 +85,7 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 	}
 	// Each step uses only the services of the steps before it.
 	for _, wire := range []func() error{
+		a.wireMetrics,
 		a.wireRouter,
 		a.wireProfiles,
 		a.wireDelivery,

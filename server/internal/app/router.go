@@ -2,8 +2,12 @@ package app
 
 import (
 	"fmt"
+	"log/slog"
 
 	"github.com/gin-gonic/gin"
+
+	"needlebook/server/internal/api"
+	"needlebook/server/internal/middleware"
 )
 
 func init() { gin.SetMode(gin.ReleaseMode) }
@@ -11,9 +15,24 @@ func init() { gin.SetMode(gin.ReleaseMode) }
 func (a *App) wireRouter() error {
 	a.Router = gin.New()
 	a.Router.ContextWithFallback = true
+	// X-Real-IP is left out, because a proxy that does not set it passes on a forged one.
+	a.Router.RemoteIPHeaders = []string{"X-Forwarded-For"}
 	if err := a.Router.SetTrustedProxies(a.settings.TrustedProxies); err != nil {
 		return fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
-	a.Router.Use(gin.Recovery())
+	accessLogger := a.dependencies.AccessLogger
+	if accessLogger == nil {
+		accessLogger = slog.New(slog.DiscardHandler)
+	}
+	a.Router.Use(
+		middleware.AssignRequestID,
+		middleware.RemoveMultipartFiles,
+		middleware.RecordAccess(accessLogger, a.requestDurations),
+		middleware.SetSecurityHeaders,
+		middleware.CompressText(),
+		middleware.RecoverPanic(api.WriteProblem),
+	)
+	a.Router.GET("/healthz", reportLiveness)
+	a.Router.GET("/readyz", a.reportReadiness)
 	return a.apiServer.RegisterRoutes(a.Router)
 }

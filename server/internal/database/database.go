@@ -4,6 +4,7 @@ package database
 import (
 	"context"
 	"database/sql"
+	"errors"
 	"fmt"
 	"strings"
 	"time"
@@ -21,12 +22,14 @@ import (
 const connectTimeout = 5 * time.Second
 
 // OpenPool connects to databaseURL with at most maxConnections. Instants are read in UTC.
-func OpenPool(ctx context.Context, databaseURL string, maxConnections int) (*sql.DB, error) {
+// tracer may be nil.
+func OpenPool(ctx context.Context, databaseURL string, maxConnections int, tracer pgx.QueryTracer) (*sql.DB, error) {
 	connConfig, err := pgx.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	connConfig.ConnectTimeout = connectTimeout
+	connConfig.Tracer = tracer
 
 	pool := stdlib.OpenDB(*connConfig, stdlib.OptionAfterConnect(registerUTCCodec))
 	pool.SetMaxOpenConns(maxConnections)
@@ -34,8 +37,9 @@ func OpenPool(ctx context.Context, databaseURL string, maxConnections int) (*sql
 	if err := pool.PingContext(ctx); err != nil {
 		// pgx reports each address that it tried on a line of its own.
 		attempts := strings.Split(err.Error(), "\n")
-		return nil, fmt.Errorf("cannot connect to database %q at %s:%d; start PostgreSQL or correct DATABASE_URL (%s)",
+		connectErr := fmt.Errorf("cannot connect to database %q at %s:%d; start PostgreSQL or correct DATABASE_URL (%s)",
 			connConfig.Database, connConfig.Host, connConfig.Port, strings.TrimSpace(attempts[len(attempts)-1]))
+		return nil, errors.Join(connectErr, pool.Close())
 	}
 	return pool, nil
 }

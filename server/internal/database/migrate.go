@@ -3,6 +3,7 @@ package database
 import (
 	"context"
 	"database/sql"
+	"errors"
 	"fmt"
 
 	"github.com/pressly/goose/v3"
@@ -10,6 +11,15 @@ import (
 
 	"needlebook/server/migrations"
 )
+
+// ConnectAndMigrate runs Migrate on a pool of its own.
+func ConnectAndMigrate(ctx context.Context, databaseURL string) error {
+	pool, err := OpenPool(ctx, databaseURL, 1, nil)
+	if err != nil {
+		return err
+	}
+	return errors.Join(Migrate(ctx, pool), pool.Close())
+}
 
 // Migrate applies the pending migrations. Replicas may call it at the same time.
 func Migrate(ctx context.Context, pool *sql.DB) error {
