@@ -38,7 +38,7 @@ func (a *App) wireMetrics() error {
 func (a *App) measureOutboxAgeSeconds() float64 {
 	ctx, cancel := context.WithTimeout(context.Background(), probeTimeout)
 	defer cancel()
-	age, err := a.Services.Deliveries.MeasureOutboxAge(ctx)
+	age, err := a.Services.Deliveries.MeasureOldestDueAge(ctx)
 	if err != nil {
 		slog.ErrorContext(ctx, "outbox age was not measured", "error", err)
 		return math.NaN()

@@ -29,10 +29,9 @@ func (a *App) wireRouter() error {
 		middleware.RemoveMultipartFiles,
 		middleware.RecordAccess(accessLogger, a.requestDurations),
 		middleware.SetSecurityHeaders,
-		middleware.CompressText(),
 		middleware.RecoverPanic(api.WriteProblem),
 	)
 	a.Router.GET("/healthz", reportLiveness)
 	a.Router.GET("/readyz", a.reportReadiness)
-	return a.apiServer.RegisterRoutes(a.Router)
+	return a.apiServer.RegisterRoutes(a.Router.Group("", middleware.CompressText()))
 }

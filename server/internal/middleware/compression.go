@@ -8,11 +8,7 @@ import (
 // minCompressedBytes is about one TCP segment, below which compression saves no packet.
 const minCompressedBytes = 1400
 
-// CompressText gzips responses other than photos, archives, fonts and sockets.
+// CompressText gzips the responses of a route group that serves text.
 func CompressText() gin.HandlerFunc {
-	return gzip.Gzip(gzip.BestSpeed,
-		gzip.WithMinLength(minCompressedBytes),
-		gzip.WithExcludedPaths([]string{"/media/", "/exports/"}),
-		gzip.WithExcludedExtensions([]string{".woff2", ".png", ".jpg", ".webp", ".ico"}),
-	)
+	return gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes))
 }
