@@ -18,6 +18,8 @@ type EventType string
 
 // The values of EventType.
 const (
+	// Ready tells an app to refetch: it follows authentication and any loss of events.
+	Ready           EventType = "ready"
 	MessageNew      EventType = "message.new"
 	MessageState    EventType = "message.state"
 	RequestUpdated  EventType = "request.updated"
@@ -40,4 +42,20 @@ func Publish(tx *gorm.DB, eventType EventType, artistID, resourceID uuid.UUID) e
 		return fmt.Errorf("encode %s event: %w", eventType, err)
 	}
 	return database.Notify(tx, NotifyChannel, string(payload))
+}
+
+// PublishAll is Publish for many events, in order and in one statement.
+func PublishAll(tx *gorm.DB, events []Event) error {
+	if len(events) == 0 {
+		return nil
+	}
+	payloads, err := json.Marshal(events)
+	if err != nil {
+		return fmt.Errorf("encode %d events: %w", len(events), err)
+	}
+	err = tx.Exec("SELECT pg_notify(?, payload) FROM json_array_elements_text(?) AS payload", NotifyChannel, string(payloads)).Error
+	if err != nil {
+		return fmt.Errorf("publish %d events: %w", len(events), err)
+	}
+	return nil
 }

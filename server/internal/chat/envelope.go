@@ -1,0 +1,125 @@
+package chat
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"needlebook/server/internal/apperror"
+	"needlebook/server/internal/client"
+	"needlebook/server/internal/delivery"
+	"needlebook/server/internal/model"
+)
+
+const (
+	obsoleteReason    = "Not sent, because it was out of date."
+	maxReferenceCount = 10
+)
+
+// PrepareEnvelope implements delivery.MessageSource. It reads the client anew for each attempt,
+// and is the only step that adds the links of the private page.
+func (s *Service) PrepareEnvelope(ctx context.Context, messageID uuid.UUID) (delivery.Envelope, error) {
+	envelope, err := s.prepareEnvelope(ctx, messageID)
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return delivery.Envelope{}, delivery.ErrObsolete
+	}
+	return envelope, err
+}
+
+func (s *Service) prepareEnvelope(ctx context.Context, messageID uuid.UUID) (delivery.Envelope, error) {
+	db := s.DB.WithContext(ctx)
+	stored, err := loadMessage(db, messageID)
+	if err != nil {
+		return delivery.Envelope{}, err
+	}
+	thread, err := LoadThread(db, stored.ArtistID, stored.RequestID)
+	if err != nil {
+		return delivery.Envelope{}, err
+	}
+	// First attempts keep the order of the thread, so only a retry can arrive after its successor.
+	if thread.Artist.DeletionRequestedAt != nil || (isObsolete(stored) && stored.AttemptCount > 0) {
+		return delivery.Envelope{}, discardMessage(db, messageID)
+	}
+
+	message := stored
+	if message.Kind == model.MessageAutomation {
+		content, err := s.Automations.PrepareContent(ctx, thread, message)
+		if err != nil {
+			return delivery.Envelope{}, err
+		}
+		if content.IsSkipped {
+			return delivery.Envelope{}, discardMessage(db, messageID)
+		}
+		message.Body, message.Action = content.Body, (*model.MessageAction)(content.Action)
+	}
+
+	contact, err := s.Clients.ResolveContact(db, thread.Client)
+	if isUnreachable(err) {
+		return delivery.Envelope{}, &delivery.RefusalError{Class: delivery.RefusalPermanent, Reason: apperror.Classify(err).Detail}
+	}
+	if err != nil {
+		return delivery.Envelope{}, err
+	}
+	if message.Body != stored.Body || contact.Channel != stored.Channel {
+		if _, err := updateMessage(db, messageID, map[string]any{"body": message.Body, "channel": contact.Channel}); err != nil {
+			return delivery.Envelope{}, err
+		}
+	}
+	return s.buildEnvelope(db, thread, message, contact)
+}
+
+func (s *Service) buildEnvelope(db *gorm.DB, thread Thread, message model.Message, contact client.Contact) (delivery.Envelope, error) {
+	envelope := delivery.Envelope{
+		Channel:    contact.Channel,
+		To:         contact.Address,
+		Purpose:    delivery.Purpose(message.Purpose),
+		SenderName: thread.Artist.DisplayName,
+		// Mail programs start a new conversation when the subject changes.
+		Subject:     "Your tattoo with " + thread.Artist.DisplayName,
+		Body:        message.Body,
+		Action:      (*delivery.Action)(message.Action),
+		BookingURL:  s.Links.BookingURL(thread.PageToken),
+		IsAutomated: message.Kind == model.MessageAutomation || message.Kind == model.MessageReceipt,
+	}
+	var err error
+	if message.ImageID != nil {
+		if envelope.ImageJPEG, err = s.Media.ReadJPEG(*message.ImageID); err != nil {
+			return delivery.Envelope{}, err
+		}
+	}
+	if contact.Channel == model.ChannelEmail {
+		envelope.ReplyTo = s.Deliveries.BuildReplyAddress(thread.ReplyToken)
+		envelope.UnsubscribeURL = s.Links.UnsubscribeURL(thread.ReplyToken)
+		envelope.Calendar = (*delivery.CalendarPart)(message.Calendar)
+		envelope.References, err = loadReferences(db, message)
+	}
+	return envelope, err
+}
+
+// loadReferences returns the Message-IDs of the latest mail before message, oldest first.
+func loadReferences(db *gorm.DB, message model.Message) ([]string, error) {
+	var references []string
+	err := db.Model(&model.Message{}).
+		Where("request_id = ? AND sequence < ? AND provider_id LIKE '<%>'", message.RequestID, message.Sequence).
+		Order("sequence DESC").Limit(maxReferenceCount).Pluck("provider_id", &references).Error
+	if err != nil {
+		return nil, fmt.Errorf("load references of message %s: %w", message.ID, err)
+	}
+	slices.Reverse(references)
+	return references, nil
+}
+
+// discardMessage ends a message without a notification, and returns delivery.ErrObsolete.
+func discardMessage(db *gorm.DB, messageID uuid.UUID) error {
+	_, err := updateMessage(db, messageID, map[string]any{
+		"state": model.MessageFailed, "is_superseded": true, "failure_reason": obsoleteReason, "next_attempt_at": nil,
+	})
+	if err != nil {
+		return err
+	}
+	return delivery.ErrObsolete
+}

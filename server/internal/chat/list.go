@@ -1,0 +1,64 @@
+package chat
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"needlebook/server/internal/client"
+	"needlebook/server/internal/database"
+	"needlebook/server/internal/model"
+)
+
+// Summary is one row of the chats list.
+type Summary struct {
+	RequestID         uuid.UUID
+	ClientName        string
+	PreferredChannel  *model.Channel
+	Status            model.RequestStatus
+	CoverImageID      *uuid.UUID
+	HasUnreadMessages bool
+	LastMessage       Preview `gorm:"embedded"`
+}
+
+// Preview is the start of a message.
+type Preview struct {
+	Sequence  int64
+	Body      string
+	Direction model.MessageDirection
+	Kind      model.MessageKind
+	State     model.MessageState
+	HasImage  bool
+	CreatedAt time.Time
+}
+
+// ListChats returns the threads that hold more than a receipt, by latest message. search, unless
+// empty, matches the name of the client.
+func (s *Service) ListChats(
+	ctx context.Context, artistID uuid.UUID, search string, page database.PageRequest,
+) (database.Page[Summary], error) {
+	query := s.DB.WithContext(ctx).Table("chats").
+		Select(`chats.request_id, clients.name AS client_name, clients.preferred_channel,
+			requests.status, requests.cover_image_id, requests.has_unread_messages,
+			messages.sequence, left(messages.body, 200) AS body, messages.direction, messages.kind, messages.state,
+			messages.image_id IS NOT NULL AS has_image, messages.created_at`).
+		Joins("JOIN booking_requests requests ON requests.id = chats.request_id").
+		Joins("JOIN clients ON clients.id = requests.client_id AND clients.artist_id = chats.artist_id").
+		Joins("JOIN messages ON messages.request_id = chats.request_id AND messages.sequence = chats.last_message_sequence").
+		Where("chats.artist_id = ?", artistID).
+		Scopes(client.MatchName(search))
+	if page.Cursor != "" {
+		sequence, err := database.DecodeCursor[int64](page.Cursor)
+		if err != nil {
+			return database.Page[Summary]{}, err
+		}
+		query = query.Where("chats.last_message_sequence < ?", sequence)
+	}
+	var summaries []Summary
+	if err := query.Order("chats.last_message_sequence DESC").Limit(page.Limit + 1).Find(&summaries).Error; err != nil {
+		return database.Page[Summary]{}, fmt.Errorf("list chats of artist %s: %w", artistID, err)
+	}
+	return database.NewPage(summaries, page.Limit, func(summary Summary) int64 { return summary.LastMessage.Sequence })
+}
