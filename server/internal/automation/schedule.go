@@ -17,6 +17,8 @@ import (
 const (
 	localSendHour  = 10
 	aftercareDelay = 2 * time.Hour
+	// insertBatchSize keeps a statement under the 65,535 parameters that PostgreSQL accepts.
+	insertBatchSize = 4000
 )
 
 var dayOffsetByKind = map[model.AutomationKind]int{
@@ -25,10 +27,10 @@ var dayOffsetByKind = map[model.AutomationKind]int{
 	model.AutomationFollowup: 42,
 }
 
-// SyncSends gives each appointment of requestID its four sends. A send whose due time has
-// changed starts over, even if it went out. The caller holds the lock of the request.
-func (s *Service) SyncSends(tx *gorm.DB, requestID uuid.UUID) error {
-	appointments, err := loadAppointments(tx, []uuid.UUID{requestID})
+// SyncSends gives each appointment of requestIDs its four sends. A send whose due time has
+// changed starts over, even if it went out. The caller holds the lock of each request.
+func (s *Service) SyncSends(tx *gorm.DB, requestIDs ...uuid.UUID) error {
+	appointments, err := loadAppointments(tx, requestIDs)
 	if err != nil || len(appointments) == 0 {
 		return err
 	}
@@ -43,9 +45,9 @@ func (s *Service) SyncSends(tx *gorm.DB, requestID uuid.UUID) error {
 		Columns:   []clause.Column{{Name: "appointment_id"}, {Name: "kind"}},
 		DoUpdates: clause.AssignmentColumns([]string{"due_at", "state", "attempts", "skip_reason", "message_id"}),
 		Where:     clause.Where{Exprs: []clause.Expression{gorm.Expr("scheduled_sends.due_at <> excluded.due_at")}},
-	}).Create(&sends).Error
+	}).CreateInBatches(&sends, insertBatchSize).Error
 	if err != nil {
-		return fmt.Errorf("save scheduled sends of request %s: %w", requestID, err)
+		return fmt.Errorf("save scheduled sends of %d requests: %w", len(requestIDs), err)
 	}
 	return nil
 }
