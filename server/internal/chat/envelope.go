@@ -3,8 +3,6 @@ package chat
 import (
 	"context"
 	"errors"
-	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -15,10 +13,7 @@ import (
 	"needlebook/server/internal/model"
 )
 
-const (
-	obsoleteReason    = "Not sent, because it was out of date."
-	maxReferenceCount = 10
-)
+const obsoleteReason = "Not sent, because it was out of date."
 
 // PrepareEnvelope implements delivery.MessageSource. It reads the client anew for each attempt,
 // and is the only step that adds the links of the private page.
@@ -69,10 +64,10 @@ func (s *Service) prepareEnvelope(ctx context.Context, messageID uuid.UUID) (del
 			return delivery.Envelope{}, err
 		}
 	}
-	return s.buildEnvelope(db, thread, message, contact)
+	return s.buildEnvelope(thread, message, contact)
 }
 
-func (s *Service) buildEnvelope(db *gorm.DB, thread Thread, message model.Message, contact client.Contact) (delivery.Envelope, error) {
+func (s *Service) buildEnvelope(thread Thread, message model.Message, contact client.Contact) (delivery.Envelope, error) {
 	envelope := delivery.Envelope{
 		Channel:    contact.Channel,
 		To:         contact.Address,
@@ -95,22 +90,8 @@ func (s *Service) buildEnvelope(db *gorm.DB, thread Thread, message model.Messag
 		envelope.ReplyTo = s.Deliveries.BuildReplyAddress(thread.ReplyToken)
 		envelope.UnsubscribeURL = s.Links.UnsubscribeURL(thread.ReplyToken)
 		envelope.Calendar = (*delivery.CalendarPart)(message.Calendar)
-		envelope.References, err = loadReferences(db, message)
 	}
-	return envelope, err
-}
-
-// loadReferences returns the Message-IDs of the latest mail before message, oldest first.
-func loadReferences(db *gorm.DB, message model.Message) ([]string, error) {
-	var references []string
-	err := db.Model(&model.Message{}).
-		Where("request_id = ? AND sequence < ? AND provider_id LIKE '<%>'", message.RequestID, message.Sequence).
-		Order("sequence DESC").Limit(maxReferenceCount).Pluck("provider_id", &references).Error
-	if err != nil {
-		return nil, fmt.Errorf("load references of message %s: %w", message.ID, err)
-	}
-	slices.Reverse(references)
-	return references, nil
+	return envelope, nil
 }
 
 // discardMessage ends a message without a notification, and returns delivery.ErrObsolete.
