@@ -61,26 +61,22 @@ func (s *Service) GetIntake(ctx context.Context, artistID uuid.UUID) (Intake, er
 }
 
 // UpdateIntake opens, closes or schedules the intake.
-func (s *Service) UpdateIntake(ctx context.Context, artistID uuid.UUID, input IntakeInput) (Intake, error) {
+func (s *Service) UpdateIntake(ctx context.Context, artistID uuid.UUID, input IntakeInput) error {
 	switch {
 	case input.Mode != model.IntakeScheduled:
 		input.OpensAt, input.ClosesAt = nil, nil
 	case input.OpensAt == nil && input.ClosesAt == nil:
-		return Intake{}, apperror.NewFieldError("intakeOpensAt", "Choose when your books open or close.")
+		return apperror.NewFieldError("intakeOpensAt", "Choose when your books open or close.")
 	case input.OpensAt != nil && input.ClosesAt != nil && !input.ClosesAt.After(*input.OpensAt):
-		return Intake{}, apperror.NewFieldError("intakeClosesAt", "Choose a closing time after your books open.")
+		return apperror.NewFieldError("intakeClosesAt", "Choose a closing time after your books open.")
 	}
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		artist, err := Lock(tx, artistID)
 		if err != nil {
 			return err
 		}
 		return updateArtist(tx, applyIntake(artist, input, s.Clock.Now()))
 	})
-	if err != nil {
-		return Intake{}, err
-	}
-	return s.GetIntake(ctx, artistID)
 }
 
 func applyIntake(previous model.Artist, input IntakeInput, now time.Time) model.Artist {
