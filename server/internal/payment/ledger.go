@@ -148,6 +148,9 @@ func loadLedger(db *gorm.DB, requestID uuid.UUID) (ledger, error) {
 
 // storeLedgerSummary writes the columns that payableDepositSQL reads. It follows every change to a ledger.
 func storeLedgerSummary(tx *gorm.DB, request model.BookingRequest, entries ledger) error {
+	if err := SupersedeReminders(tx, request.ID); err != nil {
+		return err
+	}
 	return updateRequest(tx, request, map[string]any{
 		"paid_minor":          entries.sumPaidMinor(),
 		"last_payment_kind":   entries.getLastKind(),

@@ -88,6 +88,9 @@ func (s *Service) storePricing(tx *gorm.DB, owner model.Artist, request *model.B
 	if request.DepositMinor == nil {
 		request.DepositReportedAt, request.DepositRemindedAt = nil, nil
 	}
+	if err := SupersedeReminders(tx, request.ID); err != nil {
+		return err
+	}
 	return updateRequest(tx, *request, map[string]any{
 		"price_minor":         request.PriceMinor,
 		"deposit_minor":       request.DepositMinor,

@@ -8,15 +8,21 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"needlebook/server/internal/chat"
+	"needlebook/server/internal/client"
 	"needlebook/server/internal/clock"
 	"needlebook/server/internal/model"
+	"needlebook/server/internal/notification"
 	"needlebook/server/internal/realtime"
 )
 
 // Service keeps prices, deposits and ledgers.
 type Service struct {
-	DB    *gorm.DB
-	Clock clock.Clock
+	DB            *gorm.DB
+	Clock         clock.Clock
+	Chats         *chat.Service
+	Clients       *client.Service
+	Notifications *notification.Service
 }
 
 // lockRequest loads a request and serialises the changes to its pricing and ledger.
