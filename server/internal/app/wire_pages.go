@@ -1,5 +1,15 @@
 package app
 
+import "needlebook/server/internal/web"
+
 func (a *App) wirePages() error {
-	return nil
+	handler := &web.Handler{
+		Set:                 a.Services,
+		DB:                  a.DB,
+		Clock:               a.clock,
+		Links:               a.links,
+		Signer:              a.signer,
+		IsWhatsappAvailable: a.isWhatsappAvailable(),
+	}
+	return handler.RegisterRoutes(a.Router)
 }

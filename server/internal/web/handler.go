@@ -1,0 +1,77 @@
+// Package web serves the pages that clients open in a browser. Every page works without
+// JavaScript, and no GET request changes anything.
+package web
+
+import (
+	"fmt"
+	"html/template"
+	"net/http"
+
+	"github.com/gin-contrib/gzip"
+	"github.com/gin-gonic/gin"
+	"gorm.io/gorm"
+
+	"needlebook/server/internal/clock"
+	"needlebook/server/internal/link"
+	"needlebook/server/internal/service"
+	"needlebook/server/internal/token"
+)
+
+// Handler serves the public pages.
+type Handler struct {
+	*service.Set
+	DB                  *gorm.DB
+	Clock               clock.Clock
+	Links               link.Builder
+	Signer              token.Signer
+	IsWhatsappAvailable bool
+
+	assets          *assetSet
+	templatesByName map[string]*template.Template
+}
+
+// pageFunc answers a request, or returns the error that renderError shows in its place.
+type pageFunc func(c *gin.Context) error
+
+// routes registers pageFunc values.
+type routes struct {
+	group       gin.IRoutes
+	renderError func(*gin.Context, error)
+}
+
+// RegisterRoutes parses the embedded templates and adds every page to router.
+func (h *Handler) RegisterRoutes(router *gin.Engine) error {
+	var err error
+	if h.assets, err = loadAssets(); err != nil {
+		return fmt.Errorf("load page assets: %w", err)
+	}
+	if h.templatesByName, err = parseTemplates(h.assets); err != nil {
+		return fmt.Errorf("parse page templates: %w", err)
+	}
+
+	r := routes{group: router.Group("", gzip.Gzip(gzip.BestSpeed)), renderError: h.renderError}
+	h.registerSiteRoutes(r)
+	h.registerMagicLinkRoutes(r)
+	h.registerErasureRoutes(r)
+	h.registerConsentRoutes(r)
+	h.registerHealedPhotoRoutes(r)
+	router.NoRoute(h.renderUnknownRoute)
+	return nil
+}
+
+// get registers serve for GET, and for the HEAD requests of link scanners.
+func (r routes) get(path string, serve pageFunc) {
+	r.group.Match([]string{http.MethodGet, http.MethodHead}, path, r.adaptPageFunc(serve))
+}
+
+func (r routes) post(path string, serve pageFunc) {
+	r.group.POST(path, r.adaptPageFunc(serve))
+}
+
+func (r routes) adaptPageFunc(serve pageFunc) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		if err := serve(c); err != nil {
+			r.renderError(c, err)
+		}
+	}
+}

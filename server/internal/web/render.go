@@ -1,0 +1,114 @@
+package web
+
+import (
+	"bytes"
+	"fmt"
+	"log/slog"
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+
+	"needlebook/server/internal/apperror"
+)
+
+// pageBufferBytes fits most pages, so that rendering seldom grows its buffer.
+const pageBufferBytes = 40 << 10
+
+// page is the input of the layout.
+type page struct {
+	// Template names a file of templates/pages, without its extension. The file defines "intro"
+	// and "content", which receive Data, or replaces both with "main", which receives the page.
+	Template string
+	Title    string
+	// Artist, when set, is shown above the heading.
+	Artist *artistView
+	// Preview is set on public pages only. A page without it is noindex and no-store.
+	Preview *linkPreview
+	Data    any
+}
+
+// linkPreview is what search engines and chat apps show for a URL.
+type linkPreview struct {
+	URL         string
+	Description string
+	ImageURL    string
+}
+
+// notice is a page that states one outcome.
+type notice struct {
+	Artist    *artistView
+	Icon      string
+	IsSuccess bool
+	Title     string
+	Text      string
+	Action    *noticeAction
+	Footnote  string
+}
+
+// noticeAction is a link, or with IsPost a button that posts to URL.
+type noticeAction struct {
+	Label  string
+	URL    string
+	IsPost bool
+}
+
+func (h *Handler) renderPage(c *gin.Context, status int, content page) error {
+	pageTemplate, ok := h.templatesByName[content.Template]
+	if !ok {
+		return fmt.Errorf("template %q is not in templates/pages", content.Template)
+	}
+	body := bytes.NewBuffer(make([]byte, 0, pageBufferBytes))
+	if err := pageTemplate.Execute(body, content); err != nil {
+		return fmt.Errorf("render template %q: %w", content.Template, err)
+	}
+
+	c.Header("Content-Security-Policy", h.assets.securityPolicy)
+	if content.Preview == nil {
+		markPrivate(c)
+	} else {
+		c.Header("Cache-Control", "private, no-cache")
+	}
+	c.Data(status, "text/html; charset=utf-8", body.Bytes())
+	return nil
+}
+
+func (h *Handler) renderNotice(c *gin.Context, status int, content notice) error {
+	return h.renderPage(c, status, page{Template: "notice", Title: content.Title, Artist: content.Artist, Data: content})
+}
+
+// renderError answers with the page for err, and logs err if it is not a refusal.
+func (h *Handler) renderError(c *gin.Context, err error) {
+	refusal := classifyError(c, err)
+	content := notice{Icon: "circle-alert", Title: "That didn’t work", Text: refusal.Detail}
+	if refusal.Code == apperror.CodeNotFound {
+		content = notice{
+			Icon:  "search-x",
+			Title: "Page not found",
+			Text:  "Check that you have the whole link, or ask your artist to send it again.",
+		}
+	}
+	if err := h.renderNotice(c, refusal.Code.HTTPStatus(), content); err != nil {
+		c.String(http.StatusInternalServerError, classifyError(c, err).Detail)
+	}
+}
+
+// classifyError returns what the client is told about err, and logs err if it is not a refusal.
+func classifyError(c *gin.Context, err error) *apperror.Error {
+	refusal := apperror.Classify(err)
+	if refusal.Code.HTTPStatus() >= http.StatusInternalServerError && c.Request.Context().Err() == nil {
+		slog.ErrorContext(c.Request.Context(), "page failed", "route", c.FullPath(), "error", err)
+	}
+	return refusal
+}
+
+// markPrivate keeps the response out of caches and search indexes.
+func markPrivate(c *gin.Context) {
+	c.Header("Cache-Control", "no-store")
+	c.Header("X-Robots-Tag", "noindex")
+}
+
+// redirectAfterPost sends the browser to path with a GET, so that a reload posts nothing again.
+func redirectAfterPost(c *gin.Context, path string) error {
+	c.Redirect(http.StatusSeeOther, path)
+	return nil
+}
