@@ -3255,6 +3255,8 @@ components:
         - placement
         - price
         - deposit
+        - status
+        - kind
       description: A date, startTime or endTime cell may hold both a date and a time.
     DateOrder:
       type: string
@@ -3334,7 +3336,7 @@ components:
         duplicateRowCount: { type: integer }
         pastBookingCount:
           type: integer
-          description: Rows whose client is imported without the booking.
+          description: Past or cancelled rows, whose client is imported without the booking.
         errorCount: { type: integer }
         errors:
           type: array
