@@ -1,0 +1,84 @@
+import { once } from 'node:events';
+import { expect, type Page } from '@playwright/test';
+
+const OUTPUT_DIRECTORY = 'build/screenshots';
+
+const SMALL_PHONE = { width: 320, height: 640 };
+const PHONE = { width: 390, height: 844 };
+const DESKTOP = { width: 1280, height: 800 };
+
+/** Takes screenshots until two in a row are equal, so that animations and images have settled. */
+async function saveStableScreenshot(
+  page: Page,
+  path: string,
+  fullPage: boolean,
+): Promise<void> {
+  const options = { fullPage, animations: 'disabled' } as const;
+  let previous = await page.screenshot(options);
+  await expect(async () => {
+    const current = await page.screenshot({ ...options, path });
+    const isStable = current.equals(previous);
+    previous = current;
+    expect(isStable).toBe(true);
+  }).toPass({ intervals: [50] });
+}
+
+/** Saves the current app screen at both phone sizes. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  for (const viewport of [SMALL_PHONE, PHONE]) {
+    await page.setViewportSize(viewport);
+    await saveStableScreenshot(
+      page,
+      `${OUTPUT_DIRECTORY}/${name}-${viewport.width}.png`,
+      false,
+    );
+  }
+}
+
+/** Saves the whole of a public page or an email at desktop size and both phone sizes. */
+export async function capturePage(page: Page, name: string): Promise<void> {
+  for (const viewport of [DESKTOP, SMALL_PHONE, PHONE]) {
+    await page.setViewportSize(viewport);
+    await saveStableScreenshot(
+      page,
+      `${OUTPUT_DIRECTORY}/${name}-${viewport.width}.png`,
+      true,
+    );
+  }
+}
+
+/**
+ * Saves the loading and error states of the screen that `openScreen` opens, by holding and then
+ * failing the requests that match `urlPattern`. It leaves the screen loaded.
+ */
+export async function captureLoadStates(
+  page: Page,
+  name: string,
+  urlPattern: RegExp,
+  openScreen: () => Promise<unknown>,
+): Promise<void> {
+  const release = new EventTarget();
+  const released = once(release, 'release');
+  await page.route(urlPattern, async route => {
+    await released;
+    await route.fulfill({
+      status: 500,
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: {
+        status: 500,
+        code: 'internal',
+        detail: 'Something went wrong on our side. Please try again.',
+      },
+    });
+  });
+  await openScreen();
+  await captureScreen(page, `${name}-loading`);
+
+  release.dispatchEvent(new Event('release'));
+  const retryButton = page.getByRole('button', { name: 'Retry' });
+  await retryButton.waitFor();
+  await captureScreen(page, `${name}-error`);
+
+  await page.unroute(urlPattern);
+  await retryButton.click();
+}

@@ -1,0 +1,106 @@
+import { useEffect, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { t } from '../../i18n';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { Card } from './Card';
+
+const SPINNER_DELAY_MS = 1_000;
+const PLACEHOLDER_KEYS = [1, 2, 3, 4];
+
+export type SkeletonShape = 'rows' | 'fields' | 'detail' | 'grid';
+
+function TextLines() {
+  return (
+    <View style={styles.lines}>
+      <View style={[styles.block, styles.shortLine]} />
+      <View style={[styles.block, styles.line]} />
+    </View>
+  );
+}
+
+function Skeleton({ shape }: { shape: SkeletonShape }) {
+  switch (shape) {
+    case 'rows':
+      return PLACEHOLDER_KEYS.map(key => (
+        <Card key={key} style={styles.row}>
+          <View style={[styles.block, styles.thumbnail]} />
+          <TextLines />
+        </Card>
+      ));
+    case 'fields':
+      return PLACEHOLDER_KEYS.map(key => (
+        <View key={key} style={styles.field}>
+          <View style={[styles.block, styles.shortLine]} />
+          <View style={[styles.block, styles.control]} />
+        </View>
+      ));
+    case 'detail':
+      return (
+        <>
+          <View style={[styles.block, styles.photo]} />
+          <Card style={styles.row}>
+            <TextLines />
+          </Card>
+          <Card style={styles.row}>
+            <TextLines />
+          </Card>
+        </>
+      );
+    case 'grid':
+      return (
+        <View style={styles.grid}>
+          {PLACEHOLDER_KEYS.map(key => (
+            <View key={key} style={[styles.block, styles.tile]} />
+          ))}
+        </View>
+      );
+  }
+}
+
+/** A skeleton in the shape of the content, joined by a spinner after one second. */
+export function LoadingState({ shape }: { shape: SkeletonShape }) {
+  const [isSlow, setIsSlow] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <View
+      accessible
+      aria-busy
+      aria-label={t('common.loading')}
+      style={styles.container}
+    >
+      <Skeleton shape={shape} />
+      {isSlow && (
+        <ActivityIndicator
+          size="large"
+          color={colors.gold}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flex: 1,
+    gap: 10,
+    paddingHorizontal: spacing.gutter,
+    overflow: 'hidden',
+  },
+  block: { borderRadius: radii.thumbnail, backgroundColor: colors.raised },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  thumbnail: { width: 68, height: 68 },
+  lines: { flex: 1, gap: spacing.md },
+  line: { width: '80%', height: 12 },
+  shortLine: { width: '40%', height: 14 },
+  field: { gap: spacing.sm, marginBottom: spacing.sm },
+  control: { height: sizes.control },
+  photo: { height: 240 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: { flexGrow: 1, width: '45%', aspectRatio: 1 },
+});

@@ -1,0 +1,22 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { AppText } from './AppText';
+
+export function Section({
+  title,
+  children,
+}: PropsWithChildren<{ title: string }>) {
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" variant="label" color="textSecondary">
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+});

@@ -1,0 +1,7 @@
+import { Stack } from './routes';
+
+export type NotificationRoutes = {
+  Notifications: undefined;
+};
+
+export const notificationScreens = <Stack.Group>{null}</Stack.Group>;

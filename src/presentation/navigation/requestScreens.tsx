@@ -1,0 +1,10 @@
+import { Stack } from './routes';
+
+export type RequestRoutes = {
+  RequestDetail: { requestId: string };
+  /** With `appointmentId`, the pick moves that appointment. */
+  OfferSlot: { requestId: string; appointmentId?: string };
+  PhotoViewer: { urls: string[]; initialIndex: number };
+};
+
+export const requestScreens = <Stack.Group>{null}</Stack.Group>;
