@@ -68,3 +68,19 @@ type BookingRequest struct {
 	SubmittedAt time.Time
 	UpdatedAt   time.Time
 }
+
+// Answer is the answer of a request to one question of its form version.
+type Answer struct {
+	RequestID  uuid.UUID
+	QuestionID uuid.UUID
+	Value      AnswerValue `gorm:"serializer:json"`
+}
+
+// StatusChange is one step in the history of a request.
+type StatusChange struct {
+	ID         uuid.UUID
+	RequestID  uuid.UUID
+	FromStatus RequestStatus
+	ToStatus   RequestStatus
+	ChangedAt  time.Time
+}

@@ -31,5 +31,7 @@ type SlotOffer struct {
 	Token         string
 	ExpiresAt     time.Time
 	ChosenStart   *time.Time
-	CreatedAt     time.Time
+	// PickedAppointmentID is the appointment that the pick created or moved.
+	PickedAppointmentID *uuid.UUID
+	CreatedAt           time.Time
 }
