@@ -57,14 +57,16 @@ CREATE INDEX ON whatsapp_processed_messages (created_at);
 CREATE INDEX ON whatsapp_processed_messages (sender_hash) WHERE is_keyword;
 
 CREATE TABLE whatsapp_held_messages (
-    id          uuid PRIMARY KEY,
-    sender_hash text NOT NULL,
-    provider_id text NOT NULL,
-    kind        text NOT NULL,
-    body        text NOT NULL,
-    media_id    text NOT NULL,
-    created_at  timestamptz NOT NULL
+    id                uuid PRIMARY KEY,
+    sender_hash       text NOT NULL,
+    request_id        uuid REFERENCES booking_requests ON DELETE CASCADE,
+    provider_id       text NOT NULL,
+    body              text NOT NULL,
+    media_id          text NOT NULL,
+    unsupported_label text NOT NULL,
+    created_at        timestamptz NOT NULL
 );
+CREATE INDEX ON whatsapp_held_messages (request_id);
 CREATE INDEX ON whatsapp_held_messages (sender_hash);
 
 CREATE TABLE whatsapp_artist_options (

@@ -10,8 +10,10 @@ import (
 	"slices"
 	"time"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"needlebook/server/internal/client"
 	"needlebook/server/internal/model"
 )
 
@@ -28,8 +30,8 @@ var errChannelUnavailable = &RefusalError{
 
 // attempt is what one try to send a delivery produced.
 type attempt struct {
-	// recipient is empty when no envelope reached the channel.
-	recipient string
+	// recipient is zero when no envelope reached a channel.
+	recipient client.Contact
 	receipt   Receipt
 	err       error
 }
@@ -73,7 +75,7 @@ func (s *Service) sendDelivery(ctx context.Context, row model.Delivery) (result 
 		return attempt{err: errChannelUnavailable}
 	}
 	receipt, err := channel.Send(ctx, envelope)
-	return attempt{recipient: envelope.To, receipt: receipt, err: err}
+	return attempt{recipient: envelope.getRecipient(), receipt: receipt, err: err}
 }
 
 func (s *Service) prepareEnvelope(ctx context.Context, row model.Delivery) (Envelope, error) {
@@ -102,7 +104,25 @@ func (s *Service) loadEnvelope(ctx context.Context, row model.Delivery) (Envelop
 	if err := json.Unmarshal([]byte(*row.Envelope), &envelope); err != nil {
 		return Envelope{}, fmt.Errorf("decode envelope of delivery %s: %w", row.ID, err)
 	}
-	return envelope, nil
+	return envelope, s.checkOptOut(ctx, row, envelope)
+}
+
+// checkOptOut returns ErrObsolete for an envelope to a client who has sent STOP. A one-time code
+// is exempt, because its recipient has just asked for it.
+func (s *Service) checkOptOut(ctx context.Context, row model.Delivery, envelope Envelope) error {
+	isForClient := row.RequestID != nil || envelope.Channel == model.ChannelWhatsapp
+	if !isForClient || envelope.Code != "" {
+		return nil
+	}
+	var artistID uuid.UUID
+	if row.ArtistID != nil {
+		artistID = *row.ArtistID
+	}
+	isOptedOut, err := client.IsOptedOut(s.DB.WithContext(ctx), artistID, envelope.getRecipient())
+	if isOptedOut {
+		return ErrObsolete
+	}
+	return err
 }
 
 // listReferences returns the Message-IDs of the first and the latest mail in the thread of row.

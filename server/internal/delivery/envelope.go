@@ -5,6 +5,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"needlebook/server/internal/client"
 	"needlebook/server/internal/model"
 )
 
@@ -76,4 +77,8 @@ func (e Envelope) FormatText() string {
 		paragraphs = append(paragraphs, "Your booking: "+e.BookingURL)
 	}
 	return strings.TrimSpace(strings.Join(paragraphs, "\n\n"))
+}
+
+func (e Envelope) getRecipient() client.Contact {
+	return client.Contact{Channel: e.Channel, Address: e.To}
 }

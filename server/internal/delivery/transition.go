@@ -1,6 +1,7 @@
 package delivery
 
 import (
+	"cmp"
 	"errors"
 	"fmt"
 	"time"
@@ -40,8 +41,10 @@ func lockDelivery(tx *gorm.DB, condition string, values ...any) (model.Delivery,
 func (s *Service) applyAttempt(tx *gorm.DB, row *model.Delivery, result attempt) error {
 	row.AttemptCount++
 	row.LeaseID, row.LeaseExpiresAt = nil, nil
-	if row.Channel == model.ChannelWhatsapp && result.recipient != "" {
-		row.Recipient, row.RecipientWaID, row.RecipientUserID = &result.recipient, nil, nil
+	// The client can have changed channel since the message was queued.
+	row.Channel = cmp.Or(result.recipient.Channel, row.Channel)
+	if row.MessageID != nil && result.recipient.Channel == model.ChannelWhatsapp {
+		row.Recipient, row.RecipientWaID, row.RecipientUserID = &result.recipient.Address, nil, nil
 	}
 
 	if errors.Is(result.err, ErrObsolete) {
@@ -84,8 +87,8 @@ func (s *Service) saveState(tx *gorm.DB, row *model.Delivery, state model.Delive
 		// An envelope can hold a sign-in code.
 		row.Envelope = nil
 	}
-	err := tx.Model(row).Select("state", "envelope", "is_template_required", "attempt_count", "due_at", "lease_id",
-		"lease_expires_at", "provider_id", "recipient", "recipient_wa_id", "recipient_user_id").Updates(row).Error
+	err := tx.Model(row).Select("channel", "state", "envelope", "is_template_required", "attempt_count", "due_at",
+		"lease_id", "lease_expires_at", "provider_id", "recipient", "recipient_wa_id", "recipient_user_id").Updates(row).Error
 	if err != nil {
 		return fmt.Errorf("update delivery %s: %w", row.ID, err)
 	}

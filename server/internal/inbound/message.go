@@ -42,6 +42,12 @@ type WhatsappMessage struct {
 	UnsupportedLabel string
 }
 
+// WhatsappUpdates is the content of one webhook payload.
+type WhatsappUpdates struct {
+	Messages []WhatsappMessage
+	Statuses []delivery.StatusReport
+}
+
 // ErrMediaUnavailable means that no later download of the same media can succeed.
 var ErrMediaUnavailable = errors.New("media has expired or exceeds the size limit")
 

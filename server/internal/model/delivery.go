@@ -41,7 +41,7 @@ type Delivery struct {
 	// LeaseExpiresAt follows the clock of the database, which all replicas share.
 	LeaseExpiresAt *time.Time
 	ProviderID     *string
-	// Recipient is the E.164 number of the last WhatsApp attempt. It is nil for email.
+	// Recipient is the E.164 number to which a thread message last went by WhatsApp.
 	Recipient     *string
 	RecipientWaID *string
 	// RecipientUserID is the business-scoped WhatsApp ID of Recipient.

@@ -18,7 +18,7 @@ const (
 
 // attributionPatterns match a line such as "On DATE, SENDER wrote:", the most specific first.
 var attributionPatterns = []*regexp.Regexp{
-	regexp.MustCompile(`(?i)^(on|am|le|el|em|no dia|il|op|den|på|w dniu|dnia|dne) .{0,40}` + dateExpression + `.*` + verbExpression + `.*:$`),
+	regexp.MustCompile(`(?i)^(on|am|le|el|em|no dia|il|op|den|på|w dniu|dnia|dne) .{0,40}` + dateExpression + `.*(\d[:.h]\d\d|@).*` + verbExpression + `.*:$`),
 	regexp.MustCompile(`(?i)^.+` + addressExpression + ` ` + verbExpression + `.*` + dateExpression + `.*:$`),
 	regexp.MustCompile(`(?i)^.+ (schrieb am|schreef op|skrev den|napisana przez) .*` + dateExpression + `.*\d:\d\d.*:$`),
 	regexp.MustCompile(`^.{0,40}` + dateExpression + `.*` + addressExpression + `.{0,20}:$`),

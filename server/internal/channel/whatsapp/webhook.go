@@ -31,12 +31,6 @@ var unsupportedLabelsByType = map[string]string{
 
 var errUndelivered = &delivery.RefusalError{Class: delivery.RefusalPermanent, Reason: "WhatsApp couldn't deliver this message."}
 
-// Updates is the content of one webhook payload.
-type Updates struct {
-	Messages []inbound.WhatsappMessage
-	Statuses []delivery.StatusReport
-}
-
 type webhookPayload struct {
 	Entry []struct {
 		Changes []struct {
@@ -85,33 +79,33 @@ type webhookStatus struct {
 }
 
 // ParseWebhook returns the messages and statuses in payload that concern phoneNumberID.
-func ParseWebhook(payload []byte, phoneNumberID string) (Updates, error) {
+func ParseWebhook(payload []byte, phoneNumberID string) (inbound.WhatsappUpdates, error) {
 	var decoded webhookPayload
 	if err := json.Unmarshal(payload, &decoded); err != nil {
-		return Updates{}, fmt.Errorf("decode webhook payload: %w", err)
+		return inbound.WhatsappUpdates{}, fmt.Errorf("decode webhook payload: %w", err)
 	}
-	var updates Updates
+	var updates inbound.WhatsappUpdates
 	for _, entry := range decoded.Entry {
 		for _, change := range entry.Changes {
 			if change.Field == "messages" && change.Value.Metadata.PhoneNumberID == phoneNumberID {
-				updates.appendValue(change.Value)
+				appendUpdates(&updates, change.Value)
 			}
 		}
 	}
 	return updates, nil
 }
 
-func (u *Updates) appendValue(value webhookValue) {
+func appendUpdates(updates *inbound.WhatsappUpdates, value webhookValue) {
 	for _, message := range value.Messages {
 		hasSender := message.From != "" || message.FromUserID != ""
 		isRemovedReaction := message.Type == "reaction" && message.Reaction.Emoji == ""
 		if message.ID != "" && hasSender && message.Type != "system" && !isRemovedReaction {
-			u.Messages = append(u.Messages, decodeMessage(message))
+			updates.Messages = append(updates.Messages, decodeMessage(message))
 		}
 	}
 	for _, status := range value.Statuses {
 		if status.ID != "" && outcomesByStatus[status.Status] != "" {
-			u.Statuses = append(u.Statuses, decodeStatus(status))
+			updates.Statuses = append(updates.Statuses, decodeStatus(status))
 		}
 	}
 }
