@@ -10,6 +10,7 @@ import (
 	"gopkg.in/gomail.v2"
 
 	"needlebook/server/internal/delivery"
+	"needlebook/server/internal/display"
 )
 
 const photoFileName = "photo.jpg"
@@ -28,9 +29,9 @@ func composeMessage(envelope delivery.Envelope, fromAddress, messageID string) (
 	}
 
 	message := gomail.NewMessage()
-	message.SetAddressHeader("From", fromAddress, collapseWhitespace(envelope.SenderName))
+	message.SetAddressHeader("From", fromAddress, display.CollapseWhitespace(envelope.SenderName))
 	message.SetAddressHeader("To", envelope.To, "")
-	message.SetHeader("Subject", collapseWhitespace(envelope.Subject))
+	message.SetHeader("Subject", display.CollapseWhitespace(envelope.Subject))
 	message.SetHeader("Message-ID", messageID)
 	// Some relays replace Message-ID. A bounce still quotes this copy.
 	message.SetHeader("X-Needlebook-Message-ID", messageID)
@@ -57,7 +58,7 @@ func composeMessage(envelope delivery.Envelope, fromAddress, messageID string) (
 
 func setThreadHeaders(message *gomail.Message, envelope delivery.Envelope) {
 	if envelope.ReplyTo != "" {
-		message.SetAddressHeader("Reply-To", envelope.ReplyTo, collapseWhitespace(envelope.SenderName))
+		message.SetAddressHeader("Reply-To", envelope.ReplyTo, display.CollapseWhitespace(envelope.SenderName))
 	}
 	if len(envelope.References) > 0 {
 		message.SetHeader("In-Reply-To", envelope.References[len(envelope.References)-1])
@@ -78,6 +79,3 @@ func formatText(envelope delivery.Envelope) string {
 	}
 	return envelope.FormatText() + "\n\nUnsubscribe: " + envelope.UnsubscribeURL
 }
-
-// collapseWhitespace returns text on one line. It also replaces no-break spaces.
-func collapseWhitespace(text string) string { return strings.Join(strings.Fields(text), " ") }

@@ -4,6 +4,8 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+
+	"needlebook/server/internal/display"
 )
 
 const (
@@ -48,7 +50,7 @@ func stripQuotedText(text string) string {
 	lines := strings.Split(strings.NewReplacer("\r", "", "\uFFFC", "", "\uFEFF", "").Replace(text), "\n")
 	normalizedLines := make([]string, len(lines))
 	for index, line := range lines {
-		normalizedLines[index] = collapseWhitespace(line)
+		normalizedLines[index] = display.CollapseWhitespace(line)
 	}
 	attributionEndsByStart := findAttributions(normalizedLines)
 
@@ -121,7 +123,7 @@ func startsPrefixedQuote(lines []string) bool {
 // joinReplyLines drops trailing footers, and the repeated blank lines that removed quotes leave.
 func joinReplyLines(lines []string) string {
 	for len(lines) > 0 {
-		lastLine := collapseWhitespace(lines[len(lines)-1])
+		lastLine := display.CollapseWhitespace(lines[len(lines)-1])
 		if lastLine != "" && !footerPattern.MatchString(lastLine) {
 			break
 		}

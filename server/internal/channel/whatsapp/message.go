@@ -6,6 +6,7 @@ import (
 	"unicode/utf8"
 
 	"needlebook/server/internal/delivery"
+	"needlebook/server/internal/display"
 )
 
 // The limits of the Cloud API, in characters.
@@ -56,14 +57,6 @@ func (c *Channel) buildMessage(ctx context.Context, envelope delivery.Envelope) 
 func formatText(envelope delivery.Envelope, maxLength int) string {
 	heading := "*" + formatParameter(envelope.SenderName, maxNameLength) + "*\n"
 	excessLength := utf8.RuneCountInString(heading+envelope.FormatText()) - maxLength
-	envelope.Body = truncateText(envelope.Body, utf8.RuneCountInString(envelope.Body)-excessLength)
+	envelope.Body = display.TruncateText(envelope.Body, utf8.RuneCountInString(envelope.Body)-excessLength)
 	return strings.TrimSpace(heading + envelope.FormatText())
-}
-
-func truncateText(text string, maxLength int) string {
-	runes := []rune(text)
-	if len(runes) <= maxLength {
-		return text
-	}
-	return string(runes[:max(0, maxLength-1)]) + "…"
 }

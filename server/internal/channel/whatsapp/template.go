@@ -2,9 +2,9 @@ package whatsapp
 
 import (
 	"cmp"
-	"strings"
 
 	"needlebook/server/internal/delivery"
+	"needlebook/server/internal/display"
 )
 
 // These keep the longest template, with its link, under the limit of 1,024 characters.
@@ -81,5 +81,5 @@ func buildParameters(values ...string) []templateParameter {
 
 // formatParameter removes what a parameter cannot hold: line breaks, tabs and runs of spaces.
 func formatParameter(text string, maxLength int) string {
-	return truncateText(strings.Join(strings.Fields(text), " "), maxLength)
+	return display.TruncateText(display.CollapseWhitespace(text), maxLength)
 }
