@@ -26,7 +26,6 @@ func (a *App) wireRouter() error {
 	}
 	a.Router.Use(
 		middleware.AssignRequestID,
-		middleware.RemoveMultipartFiles,
 		middleware.RecordAccess(accessLogger, a.requestDurations),
 		middleware.SetSecurityHeaders,
 		middleware.RecoverPanic(api.WriteProblem),
