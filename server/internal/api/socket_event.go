@@ -3,9 +3,11 @@ package api
 import (
 	"context"
 	"encoding/json"
+	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"needlebook/server/internal/contract"
 	"needlebook/server/internal/realtime"
@@ -35,7 +37,7 @@ func (s *Server) EncodeEvent(ctx context.Context, event realtime.Event) (frame [
 	case realtime.MessageNew, realtime.MessageState:
 		return s.encodeMessageEvent(ctx, event)
 	case realtime.RequestUpdated:
-		return json.Marshal(contract.RequestUpdatedEvent{Type: contract.RequestUpdatedEventTypeRequestUpdated, RequestID: event.ResourceID})
+		return s.encodeRequestEvent(ctx, event)
 	case realtime.NotificationNew:
 		return json.Marshal(contract.NotificationNewEvent{
 			Type: contract.NotificationNewEventTypeNotificationNew, NotificationID: event.ResourceID,
@@ -54,4 +56,18 @@ func (s *Server) encodeMessageEvent(ctx context.Context, event realtime.Event) (
 		return json.Marshal(contract.MessageNewEvent{Type: contract.MessageNewEventTypeMessageNew, Message: s.encodeMessage(message)})
 	}
 	return json.Marshal(contract.MessageStateEvent{Type: contract.MessageStateEventTypeMessageState, Message: s.encodeMessage(message)})
+}
+
+// encodeRequestEvent omits the summary of an erased request.
+func (s *Server) encodeRequestEvent(ctx context.Context, event realtime.Event) ([]byte, error) {
+	encoded := contract.RequestUpdatedEvent{Type: contract.RequestUpdatedEventTypeRequestUpdated, RequestID: event.ResourceID}
+	summary, err := s.Bookings.GetSummary(ctx, event.ArtistID, event.ResourceID)
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return json.Marshal(encoded)
+	}
+	if err != nil {
+		return nil, err
+	}
+	encoded.Request = new(s.encodeRequestSummary(summary))
+	return json.Marshal(encoded)
 }
