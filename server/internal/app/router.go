@@ -24,13 +24,15 @@ func (a *App) wireRouter() error {
 	if accessLogger == nil {
 		accessLogger = slog.New(slog.DiscardHandler)
 	}
+	recoverPanic := middleware.RecoverPanic(api.WriteProblem)
 	a.Router.Use(
 		middleware.AssignRequestID,
 		middleware.RecordAccess(accessLogger, a.requestDurations),
 		middleware.SetSecurityHeaders,
-		middleware.RecoverPanic(api.WriteProblem),
+		recoverPanic,
 	)
 	a.Router.GET("/healthz", reportLiveness)
 	a.Router.GET("/readyz", a.reportReadiness)
-	return a.apiServer.RegisterRoutes(a.Router.Group("", middleware.CompressText()))
+	// Recovery is repeated inside compression, which sends status 200 when a panic unwinds it.
+	return a.apiServer.RegisterRoutes(a.Router.Group("", middleware.CompressJSON(), recoverPanic))
 }

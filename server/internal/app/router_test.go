@@ -71,3 +71,13 @@ func TestMetrics_ReportRequestsStatementsAndOutboxAge(t *testing.T) {
 	assert.Regexp(t, `needlebook_sql_statements_total [1-9]`, response.Body.String())
 	assert.Contains(t, response.Body.String(), "needlebook_outbox_age_seconds 0\n")
 }
+
+func TestRouter_AnswersPanicInCompressedOperationWith500(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	server.Services.Auth.Codes = nil
+
+	response := server.NewAnonymousClient().Post("/auth/magic-link/verify", testserver.JSON{"token": "token"})
+
+	assert.Equal(t, "internal", response.RequireStatus(http.StatusInternalServerError).DecodeProblem().Code)
+}

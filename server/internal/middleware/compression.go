@@ -8,7 +8,8 @@ import (
 // minCompressedBytes is about one TCP segment, below which compression saves no packet.
 const minCompressedBytes = 1400
 
-// CompressText gzips the responses of a route group that serves text.
-func CompressText() gin.HandlerFunc {
+// CompressJSON gzips the responses of the API. Its handlers must not set Content-Length: the library
+// would label a short response as compressed.
+func CompressJSON() gin.HandlerFunc {
 	return gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes))
 }
