@@ -10,6 +10,7 @@ func (a *App) wirePages() error {
 		Links:               a.links,
 		Signer:              a.signer,
 		IsWhatsappAvailable: a.isWhatsappAvailable(),
+		PostsPerMinute:      a.settings.RateLimits.SubmissionsPerMinute,
 	}
 	return handler.RegisterRoutes(a.Router)
 }

@@ -31,3 +31,7 @@ func (h *Handler) buildArtistView(owner model.Artist) *artistView {
 	}
 	return view
 }
+
+func (v *artistView) buildBackAction() *noticeAction {
+	return &noticeAction{Label: "Back to " + v.Name, URL: v.Path}
+}

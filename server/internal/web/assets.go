@@ -9,6 +9,8 @@ import (
 	"io/fs"
 	"path"
 	"strings"
+
+	"needlebook/server/internal/display"
 )
 
 //go:embed assets templates
@@ -59,7 +61,7 @@ func (a *assetSet) loadStylesheet() error {
 	for _, style := range styles {
 		source.WriteString(style.content)
 	}
-	stylesheet := collapseWhitespace(source.String())
+	stylesheet := display.CollapseWhitespace(source.String())
 	for _, font := range fonts {
 		stylesheet = strings.ReplaceAll(stylesheet, "../fonts/"+font.name, a.publishFile(font, "font/woff2"))
 	}
@@ -96,7 +98,7 @@ func (a *assetSet) loadIcons() error {
 	for _, icon := range icons {
 		_, element, _ := strings.Cut(icon.content, "<svg")
 		_, shapes, _ := strings.Cut(element, ">")
-		markup := `<svg class="icon" viewBox="0 0 24 24" aria-hidden="true">` + collapseWhitespace(shapes)
+		markup := `<svg class="icon" viewBox="0 0 24 24" aria-hidden="true">` + display.CollapseWhitespace(shapes)
 		a.iconsByName[strings.TrimSuffix(icon.name, ".svg")] = template.HTML(markup) //nolint:gosec // Embedded source, not user input.
 	}
 	a.favicon, err = embeddedFiles.ReadFile("assets/favicon.svg")
@@ -136,5 +138,3 @@ func readEmbeddedFiles(pattern string) ([]embeddedFile, error) {
 	}
 	return files, nil
 }
-
-func collapseWhitespace(text string) string { return strings.Join(strings.Fields(text), " ") }

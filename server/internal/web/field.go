@@ -10,7 +10,7 @@ import (
 	"needlebook/server/internal/model"
 )
 
-// answerPrefix, followed by the ID of a question, names the field of its answer.
+// answerPrefix starts every name that form.BuildFieldName returns.
 const answerPrefix = "answer."
 
 // field is the input of the "field" partial.
@@ -83,7 +83,7 @@ func (h *Handler) buildQuestionFields(owner model.Artist, questions []model.Ques
 
 func buildQuestionField(question model.Question, currency string) field {
 	input := field{
-		Name:       answerPrefix + question.ID.String(),
+		Name:       form.BuildFieldName(question.ID),
 		Label:      question.Label,
 		Type:       question.Type,
 		IsOptional: !question.Required,
@@ -92,7 +92,7 @@ func buildQuestionField(question model.Question, currency string) field {
 	case model.QuestionNumber:
 		// type="number" refuses a decimal comma in some locales.
 		input.InputMode = "decimal"
-		if question.PresetKey != nil && *question.PresetKey == model.PresetBudget {
+		if form.HasPreset(question, model.PresetBudget) {
 			input.Note = "in " + currency
 		}
 	case model.QuestionDate:
@@ -112,7 +112,7 @@ func buildQuestionField(question model.Question, currency string) field {
 func (p *postedForm) collectAnswers(questions []model.Question) map[uuid.UUID]form.RawAnswer {
 	answers := make(map[uuid.UUID]form.RawAnswer, len(questions))
 	for _, question := range questions {
-		name := answerPrefix + question.ID.String()
+		name := form.BuildFieldName(question.ID)
 		answers[question.ID] = form.RawAnswer{Values: p.Values[name], ImageIDs: p.ImageIDsByField[name]}
 	}
 	return answers

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"html/template"
 	"net/http"
+	"time"
 
 	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
@@ -13,6 +14,8 @@ import (
 
 	"needlebook/server/internal/clock"
 	"needlebook/server/internal/link"
+	"needlebook/server/internal/middleware"
+	"needlebook/server/internal/ratelimit"
 	"needlebook/server/internal/service"
 	"needlebook/server/internal/token"
 )
@@ -25,7 +28,10 @@ type Handler struct {
 	Links               link.Builder
 	Signer              token.Signer
 	IsWhatsappAvailable bool
+	// PostsPerMinute limits the posts of one IP address to each form that anyone can repeat.
+	PostsPerMinute int
 
+	postLimiter     *ratelimit.Limiter
 	assets          *assetSet
 	templatesByName map[string]*template.Template
 }
@@ -41,6 +47,7 @@ type routes struct {
 
 // RegisterRoutes parses the embedded templates and adds every page to router.
 func (h *Handler) RegisterRoutes(router *gin.Engine) error {
+	h.postLimiter = ratelimit.New(h.PostsPerMinute, time.Minute, h.Clock)
 	var err error
 	if h.assets, err = loadAssets(); err != nil {
 		return fmt.Errorf("load page assets: %w", err)
@@ -49,8 +56,16 @@ func (h *Handler) RegisterRoutes(router *gin.Engine) error {
 		return fmt.Errorf("parse page templates: %w", err)
 	}
 
-	r := routes{group: router.Group("", gzip.Gzip(gzip.BestSpeed)), renderError: h.renderError}
+	// Recovery runs inside gzip, which would turn a panic into an empty 200.
+	group := router.Group("", gzip.Gzip(gzip.BestSpeed), middleware.RecoverPanic(h.renderError))
+	r := routes{group: group, renderError: h.renderError}
 	h.registerSiteRoutes(r)
+	h.registerProfileRoutes(r)
+	h.registerRequestFormRoutes(r)
+	h.registerWaitlistRoutes(r)
+	h.registerOfferRoutes(r)
+	h.registerClientBookingRoutes(r)
+	h.registerUnsubscribeRoutes(r)
 	h.registerMagicLinkRoutes(r)
 	h.registerErasureRoutes(r)
 	h.registerConsentRoutes(r)

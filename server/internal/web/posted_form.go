@@ -14,13 +14,14 @@ import (
 	"github.com/google/uuid"
 
 	"needlebook/server/internal/apperror"
+	"needlebook/server/internal/form"
 )
 
 const (
 	// maxTextBytes fits 50 long answers of 5,000 percent-encoded three-byte characters.
 	maxTextBytes      = 3 << 20
 	maxPartCount      = 3000
-	maxImagesPerField = 5
+	maxImagesPerField = form.MaxImagesPerQuestion
 	maxImagesPerForm  = 25
 	maxMultipartBytes = 256 << 20
 
@@ -73,8 +74,18 @@ func (h *Handler) readForm(c *gin.Context, uploads uploadPolicy) (postedForm, er
 		}
 		posted.Values = c.Request.PostForm
 	}
+	normalizeLineBreaks(posted.Values)
 	h.restoreImages(uploads.ArtistID, &posted)
 	return posted, nil
+}
+
+// normalizeLineBreaks undoes the CRLF that browsers post for each line break.
+func normalizeLineBreaks(valuesByField url.Values) {
+	for _, values := range valuesByField {
+		for index, value := range values {
+			values[index] = strings.ReplaceAll(value, "\r\n", "\n")
+		}
+	}
 }
 
 func (h *Handler) readParts(c *gin.Context, uploads uploadPolicy, posted *postedForm) error {

@@ -12,8 +12,9 @@ import (
 func parseTemplates(assets *assetSet) (map[string]*template.Template, error) {
 	assetTags := buildAssetTags(assets)
 	layout, err := template.New("layout.gohtml").Funcs(template.FuncMap{
-		"icon":      assets.getIcon,
-		"assetTags": func() template.HTML { return assetTags },
+		"icon":       assets.getIcon,
+		"splitLinks": splitLinks,
+		"assetTags":  func() template.HTML { return assetTags },
 	}).ParseFS(embeddedFiles, "templates/layout.gohtml", "templates/partials/*.gohtml")
 	if err != nil {
 		return nil, err

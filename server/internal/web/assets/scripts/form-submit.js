@@ -1,3 +1,4 @@
+const RENDERED_STATUSES = [200, 403, 404, 409, 422];
 const NETWORK_ERROR_TEXT =
   'That didn’t send. Everything is still here, so check your connection and try again.';
 
@@ -23,18 +24,21 @@ function showUploadError(form, message) {
 }
 
 /**
- * Follows a redirect, or shows the returned page. After any other refusal the
+ * Follows a redirect, or shows the returned page. Outside RENDERED_STATUSES the
  * form stays as it is, because the server may not have stored its photos.
  * @param {HTMLFormElement} form
  * @param {XMLHttpRequest} request
  */
 function showResponse(form, request) {
   const main = request.response?.querySelector('main');
-  if (request.status === 200 && request.responseURL !== form.action) {
+  const currentUrls = [form.action, location.href.split('#')[0]];
+  if (request.status === 200 && !currentUrls.includes(request.responseURL)) {
     form.reset();
     location.replace(request.responseURL);
-  } else if (main && [200, 422].includes(request.status)) {
+  } else if (main && RENDERED_STATUSES.includes(request.status)) {
+    const focusedId = document.activeElement.id;
     document.querySelector('main').replaceWith(main);
+    document.getElementById(focusedId)?.focus();
     focusFirstError();
   } else {
     const reason = main?.querySelector('.alert:not([hidden]), .notice .lead');

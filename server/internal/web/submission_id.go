@@ -1,0 +1,19 @@
+package web
+
+import (
+	"github.com/google/uuid"
+
+	"needlebook/server/internal/database"
+)
+
+// submissionIDField is the hidden field that holds a random value for each rendered form.
+const submissionIDField = "submissionId"
+
+// deriveRowID returns the ID of the row that the post creates under parentID. Repeating a post
+// repeats the ID. Going back and changing the answers gives a new one, so that they are not lost.
+func (p *postedForm) deriveRowID(parentID uuid.UUID) uuid.UUID {
+	if p.Values.Get(submissionIDField) == "" {
+		return database.NewID()
+	}
+	return uuid.NewSHA1(parentID, []byte(p.Values.Encode()))
+}
