@@ -88,7 +88,7 @@ func TestSendMessage_RejectsImageOfAnotherArtist(t *testing.T) {
 
 	response := f.artist.Post(f.messagesPath, testserver.JSON{"imageId": imageID})
 
-	assert.Equal(t, http.StatusUnprocessableEntity, response.Status)
+	assert.Equal(t, http.StatusNotFound, response.Status)
 }
 
 func TestEnvelope_CarriesLinksThatTheThreadDoesNotShow(t *testing.T) {
