@@ -49,3 +49,16 @@ CREATE TABLE import_files (
 );
 CREATE INDEX ON import_files (artist_id);
 CREATE INDEX ON import_files (created_at);
+
+-- The start that a booking had in its file, so that a repeated import recognises it after it was moved or cancelled.
+CREATE TABLE import_origins (
+    request_id uuid PRIMARY KEY REFERENCES booking_requests ON DELETE CASCADE,
+    start_at   timestamptz NOT NULL
+);
+
+-- An answer as one cell of an export. Images are the paths of their files in the archive.
+CREATE FUNCTION format_exported_answer(value jsonb) RETURNS text
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
+    RETURN COALESCE(value ->> 'text', value ->> 'number', value ->> 'boolean',
+        (SELECT string_agg(choice, ', ') FROM jsonb_array_elements_text(value -> 'choices') AS choice),
+        (SELECT string_agg('photos/' || id || '.jpg', ', ') FROM jsonb_array_elements_text(value -> 'imageIds') AS id));

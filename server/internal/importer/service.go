@@ -1,5 +1,96 @@
-// Package importer imports clients and bookings from spreadsheets.
+// Package importer adds clients and future bookings from a CSV or XLSX file. A file becomes a
+// table, each row an Entry, and the entries a plan that is either reported or stored.
 package importer
 
-// Service imports clients and bookings from spreadsheets.
-type Service struct{}
+import (
+	"context"
+	"fmt"
+	"io"
+	"net/http"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"needlebook/server/internal/artist"
+	"needlebook/server/internal/booking"
+	"needlebook/server/internal/clock"
+	"needlebook/server/internal/database"
+	"needlebook/server/internal/model"
+)
+
+const (
+	maxFileBytes = 10 << 20
+	fileLifetime = 24 * time.Hour
+)
+
+// Service stores uploaded files and imports them.
+type Service struct {
+	DB       *gorm.DB
+	Clock    clock.Clock
+	Bookings *booking.Service
+}
+
+// File describes an upload, for the artist to map its columns.
+type File struct {
+	ID       uuid.UUID
+	RowCount int
+	Columns  []Column
+}
+
+// StoreFile checks that an upload can be read, and keeps it in place of the artist's previous one.
+func (s *Service) StoreFile(ctx context.Context, artistID uuid.UUID, upload io.Reader) (File, error) {
+	content, err := io.ReadAll(http.MaxBytesReader(nil, io.NopCloser(upload), maxFileBytes))
+	if err != nil {
+		return File{}, fmt.Errorf("read uploaded file: %w", err)
+	}
+	data, err := readTable(content)
+	if err != nil {
+		return File{}, err
+	}
+	file := model.ImportFile{ID: database.NewID(), ArtistID: artistID, Content: content}
+	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := tx.Delete(&model.ImportFile{}, "artist_id = ?", artistID).Error; err != nil {
+			return err
+		}
+		return tx.Create(&file).Error
+	})
+	if err != nil {
+		return File{}, fmt.Errorf("store import file of artist %s: %w", artistID, err)
+	}
+	return File{ID: file.ID, RowCount: len(data.rows), Columns: describeColumns(data)}, nil
+}
+
+// PreviewFile reports what CommitFile would do, and stores nothing.
+func (s *Service) PreviewFile(ctx context.Context, artistID, fileID uuid.UUID, options Options) (Report, error) {
+	data, err := s.loadTable(ctx, artistID, fileID)
+	if err != nil {
+		return Report{}, err
+	}
+	db := s.DB.WithContext(ctx)
+	owner, err := artist.Load(db, artistID)
+	if err != nil {
+		return Report{}, err
+	}
+	planned, err := buildPlan(db, owner, s.Clock.Now(), data, options)
+	if err != nil {
+		return Report{}, err
+	}
+	return planned.report, nil
+}
+
+// EraseExpiredFiles deletes the uploads that are older than fileLifetime.
+func (s *Service) EraseExpiredFiles(ctx context.Context) error {
+	if err := s.DB.WithContext(ctx).Delete(&model.ImportFile{}, "created_at <= ?", s.Clock.Now().Add(-fileLifetime)).Error; err != nil {
+		return fmt.Errorf("erase expired import files: %w", err)
+	}
+	return nil
+}
+
+func (s *Service) loadTable(ctx context.Context, artistID, fileID uuid.UUID) (table, error) {
+	var file model.ImportFile
+	if err := s.DB.WithContext(ctx).Take(&file, "id = ? AND artist_id = ?", fileID, artistID).Error; err != nil {
+		return table{}, fmt.Errorf("load import file %s: %w", fileID, err)
+	}
+	return readTable(file.Content)
+}

@@ -13,3 +13,9 @@ type ImportFile struct {
 	Content   []byte
 	CreatedAt time.Time
 }
+
+// ImportOrigin is the start that an imported request had in its file.
+type ImportOrigin struct {
+	RequestID uuid.UUID `gorm:"primaryKey"`
+	StartAt   time.Time
+}

@@ -1,0 +1,46 @@
+package payment
+
+import (
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"needlebook/server/internal/database"
+	"needlebook/server/internal/model"
+)
+
+// RecordImportedDeposits records the deposit of each of requests as paid. The requests were
+// inserted in tx, so their ledgers are empty.
+func (s *Service) RecordImportedDeposits(tx *gorm.DB, requests []model.BookingRequest) error {
+	var payments []model.Payment
+	var requestIDs []uuid.UUID
+	for _, request := range requests {
+		if request.DepositMinor == nil {
+			continue
+		}
+		requestIDs = append(requestIDs, request.ID)
+		payments = append(payments, model.Payment{
+			ID:          database.NewID(),
+			ArtistID:    request.ArtistID,
+			RequestID:   &request.ID,
+			Kind:        model.PaymentReceived,
+			AmountMinor: *request.DepositMinor,
+			Currency:    request.Currency,
+			Note:        "Imported deposit",
+			RecordedAt:  s.Clock.Now(),
+		})
+	}
+	if len(payments) == 0 {
+		return nil
+	}
+	if err := tx.Create(&payments).Error; err != nil {
+		return fmt.Errorf("insert %d imported deposits: %w", len(payments), err)
+	}
+	err := tx.Exec("UPDATE booking_requests SET paid_minor = deposit_minor, last_payment_kind = ? WHERE id IN ?",
+		model.PaymentReceived, requestIDs).Error
+	if err != nil {
+		return fmt.Errorf("update ledger summary of %d imported requests: %w", len(requestIDs), err)
+	}
+	return nil
+}
