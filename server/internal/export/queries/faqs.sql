@@ -1,0 +1,4 @@
+SELECT question, answer
+FROM faqs
+WHERE artist_id = @artist_id
+ORDER BY position
