@@ -73,7 +73,6 @@ func (s *Server) CreateManualBooking(ctx context.Context, request contract.Creat
 		PlannedAppointmentCount: getOrDefault(body.PlannedAppointmentCount, 1),
 		Pricing:                 mapOptional(body.Pricing, decodePricing),
 		NotifyClient:            body.NotifyClient,
-		IsMessagingEnabled:      body.NotifyClient,
 	})
 	if err != nil {
 		return nil, err

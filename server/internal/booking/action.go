@@ -53,12 +53,12 @@ func listRequestActions(status model.RequestStatus, hasOpenOffer, isClientReacha
 	return append(actions, ActionSendMessage)
 }
 
-func listAppointmentActions(appointment model.Appointment, hasClientChannel bool, now time.Time) []AppointmentAction {
+func listAppointmentActions(appointment model.Appointment, isClientReachable bool, now time.Time) []AppointmentAction {
 	if appointment.Status != model.AppointmentScheduled {
 		return nil
 	}
 	actions := []AppointmentAction{AppointmentActionReschedule}
-	if hasClientChannel {
+	if isClientReachable {
 		actions = append(actions, AppointmentActionOfferSlot)
 	}
 	actions = append(actions, AppointmentActionComplete, AppointmentActionCancel)

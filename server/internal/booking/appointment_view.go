@@ -67,9 +67,10 @@ func (s *Service) getAppointmentView(ctx context.Context, artistID, appointmentI
 
 // requestContext is what the view of an appointment needs of its request.
 type requestContext struct {
-	summary      Summary
-	appointments []model.Appointment
-	depositState payment.DepositState
+	summary           Summary
+	appointments      []model.Appointment
+	depositState      payment.DepositState
+	isClientReachable bool
 }
 
 func (s *Service) loadAppointmentViews(db *gorm.DB, artistID uuid.UUID, appointments []model.Appointment) ([]AppointmentView, error) {
@@ -93,8 +94,17 @@ func (s *Service) loadRequestContexts(db *gorm.DB, artistID uuid.UUID, requestID
 		return nil, fmt.Errorf("load %d requests: %w", len(requestIDs), err)
 	}
 	requests := make([]model.BookingRequest, len(summaries))
+	clientIDs := make([]uuid.UUID, len(summaries))
 	for index, summary := range summaries {
-		requests[index] = summary.BookingRequest
+		requests[index], clientIDs[index] = summary.BookingRequest, summary.ClientID
+	}
+	var clients []model.Client
+	if err := db.Omit("notes", "allergies").Find(&clients, "id IN ?", clientIDs).Error; err != nil {
+		return nil, fmt.Errorf("load %d clients: %w", len(clientIDs), err)
+	}
+	contactsByClientID, err := s.Clients.ResolveContacts(db, clients)
+	if err != nil {
+		return nil, err
 	}
 	depositStates, err := s.Payments.LoadDepositStates(db, requests)
 	if err != nil {
@@ -114,9 +124,10 @@ func (s *Service) loadRequestContexts(db *gorm.DB, artistID uuid.UUID, requestID
 	contextsByRequestID := make(map[uuid.UUID]requestContext, len(summaries))
 	for _, summary := range summaries {
 		contextsByRequestID[summary.ID] = requestContext{
-			summary:      summary,
-			appointments: appointmentsByRequestID[summary.ID],
-			depositState: depositStates[summary.ID],
+			summary:           summary,
+			appointments:      appointmentsByRequestID[summary.ID],
+			depositState:      depositStates[summary.ID],
+			isClientReachable: contactsByClientID[summary.ClientID].Refusal == nil,
 		}
 	}
 	return contextsByRequestID, nil
@@ -143,7 +154,7 @@ func (s *Service) buildAppointmentViews(
 			PlannedAppointmentCount: CountPlannedAppointments(request.summary.BookingRequest, request.appointments),
 			DepositState:            request.depositState,
 			Consent:                 consentStatuses[appointment.ID],
-			AllowedActions:          listAppointmentActions(appointment, request.summary.HasClientChannel, s.Clock.Now()),
+			AllowedActions:          listAppointmentActions(appointment, request.isClientReachable, s.Clock.Now()),
 		})
 	}
 	return views, nil

@@ -61,7 +61,12 @@ func (s *Service) GetDetail(ctx context.Context, artistID, requestID uuid.UUID) 
 	if detail.Billing, err = s.Payments.LoadBilling(db, summary.BookingRequest); err != nil {
 		return Detail{}, err
 	}
-	if err := s.addAppointmentViews(db, &detail); err != nil {
+	contactsByClientID, err := s.Clients.ResolveContacts(db, []model.Client{detail.Client.Client})
+	if err != nil {
+		return Detail{}, err
+	}
+	isClientReachable := contactsByClientID[summary.ClientID].Refusal == nil
+	if err := s.addAppointmentViews(db, &detail, isClientReachable); err != nil {
 		return Detail{}, err
 	}
 	if summary.FlashDesignID != nil {
@@ -78,20 +83,24 @@ func (s *Service) GetDetail(ctx context.Context, artistID, requestID uuid.UUID) 
 	}
 	detail.OpenOffer = offers.openOffer
 	detail.SuggestedDurationMin = cmp.Or(offers.lastDurationMin, detail.SuggestedDurationMin)
-	isClientReachable := summary.HasClientChannel && !detail.Client.IsOptedOut
 	detail.AllowedActions = listRequestActions(summary.Status, offers.openOffer != nil, isClientReachable)
 	return detail, nil
 }
 
 // addAppointmentViews sets the appointments and the planned count of detail, whose billing is loaded.
-func (s *Service) addAppointmentViews(db *gorm.DB, detail *Detail) error {
+func (s *Service) addAppointmentViews(db *gorm.DB, detail *Detail, isClientReachable bool) error {
 	appointments, err := loadAppointments(db, detail.ID)
 	if err != nil || len(appointments) == 0 {
 		return err
 	}
 	detail.PlannedAppointmentCount = CountPlannedAppointments(detail.BookingRequest, appointments)
 	detail.Appointments, err = s.buildAppointmentViews(db, detail.ArtistID, appointments, map[uuid.UUID]requestContext{
-		detail.ID: {summary: detail.Summary, appointments: appointments, depositState: detail.Billing.DepositState},
+		detail.ID: {
+			summary:           detail.Summary,
+			appointments:      appointments,
+			depositState:      detail.Billing.DepositState,
+			isClientReachable: isClientReachable,
+		},
 	})
 	return err
 }

@@ -1,6 +1,8 @@
 package booking
 
 import (
+	"slices"
+
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
@@ -58,9 +60,14 @@ func (s *Service) ReleaseRequest(tx *gorm.DB, request model.BookingRequest) erro
 	return releaseFlashDesign(tx, request)
 }
 
+// releaseFlashDesign frees the design that request took, unless an appointment has tattooed it.
 func releaseFlashDesign(tx *gorm.DB, request model.BookingRequest) error {
 	if request.FlashDesignID == nil {
 		return nil
+	}
+	appointments, err := loadAppointments(tx, request.ID)
+	if err != nil || slices.ContainsFunc(appointments, isCompletedWork) {
+		return err
 	}
 	return portfolio.ReleaseFlashDesign(tx, *request.FlashDesignID)
 }

@@ -14,12 +14,15 @@ import (
 	"needlebook/server/internal/model"
 )
 
+// listedColumns are the columns that a list row shows or sorts by. Scanning is most of the cost of a page.
+const listedColumns = `booking_requests.id, status, client_id, clients.name AS client_name, flash_design_id, idea,
+	placement, size_cm, budget_minor, currency, cover_image_id, is_first_tattoo, is_shortlisted,
+	has_unread_messages, submitted_at, updated_at`
+
 // Summary is a request as a list shows it.
 type Summary struct {
 	model.BookingRequest
 	ClientName string
-	// HasClientChannel is true when the client has a channel that may be used, opt-outs aside.
-	HasClientChannel bool
 }
 
 // Filter selects requests. A zero field selects all, and the bounds are inclusive.
@@ -42,14 +45,15 @@ type Counts struct {
 	UnreadChatCount int
 }
 
-// ListRequests returns one page of the requests of artistID. An empty sort is SortNewest.
+// ListRequests returns one page of the requests of artistID, with only listedColumns set. An empty
+// sort is SortNewest.
 func (s *Service) ListRequests(ctx context.Context, artistID uuid.UUID, filter Filter, sort Sort, page database.PageRequest) (database.Page[Summary], error) {
 	query, err := applySort(applyFilter(selectSummaries(s.DB.WithContext(ctx), artistID), filter), sort, page.Cursor)
 	if err != nil {
 		return database.Page[Summary]{}, err
 	}
 	var rows []Summary
-	if err := query.Limit(page.Limit + 1).Find(&rows).Error; err != nil {
+	if err := query.Select(listedColumns).Limit(page.Limit + 1).Find(&rows).Error; err != nil {
 		return database.Page[Summary]{}, fmt.Errorf("list requests of artist %s: %w", artistID, err)
 	}
 	return database.NewPage(rows, page.Limit, buildListCursor)
@@ -93,9 +97,7 @@ func (s *Service) CountRequests(ctx context.Context, artistID uuid.UUID) (Counts
 
 func selectSummaries(db *gorm.DB, artistID uuid.UUID) *gorm.DB {
 	return db.Table("booking_requests").
-		Select(`booking_requests.*, clients.name AS client_name,
-			(clients.preferred_channel = 'email' OR clients.preferred_channel = 'whatsapp' AND clients.whatsapp_consent_at IS NOT NULL)
-				IS TRUE AS has_client_channel`).
+		Select("booking_requests.*, clients.name AS client_name").
 		Joins("JOIN clients ON clients.id = booking_requests.client_id AND clients.artist_id = booking_requests.artist_id").
 		Where("booking_requests.artist_id = ?", artistID)
 }

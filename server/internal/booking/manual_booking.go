@@ -1,7 +1,6 @@
 package booking
 
 import (
-	"cmp"
 	"context"
 	"errors"
 	"slices"
@@ -19,12 +18,10 @@ import (
 	"needlebook/server/internal/realtime"
 )
 
-// ManualBooking is a confirmed request with one appointment, entered or imported by the artist.
+// ManualBooking is a confirmed request with one appointment, entered by the artist.
 type ManualBooking struct {
 	// ID is the client-generated ID of the request.
-	ID *uuid.UUID
-	// Source defaults to model.SourceArtist.
-	Source    model.RequestSource
+	ID        *uuid.UUID
 	Idea      string
 	Placement string
 	// StartAt may be in the past.
@@ -35,10 +32,8 @@ type ManualBooking struct {
 	// PlannedAppointmentCount defaults to 1.
 	PlannedAppointmentCount int
 	Pricing                 *payment.Pricing
-	// NotifyClient sends the confirmation.
+	// NotifyClient sends the confirmation and allows the automated messages.
 	NotifyClient bool
-	// IsMessagingEnabled allows the automated messages.
-	IsMessagingEnabled bool
 }
 
 // ClientSelection names the client of a manual booking. Exactly one field is set.
@@ -62,8 +57,7 @@ func (s *Service) CreateManualBooking(ctx context.Context, artistID uuid.UUID, s
 		if err != nil {
 			return err
 		}
-		_, err = s.InsertManualBooking(tx, owner, bookedClient, input)
-		return err
+		return s.insertManualBooking(tx, owner, bookedClient, input)
 	})
 	if err != nil {
 		return Detail{}, err
@@ -71,39 +65,37 @@ func (s *Service) CreateManualBooking(ctx context.Context, artistID uuid.UUID, s
 	return s.GetDetail(ctx, artistID, *input.ID)
 }
 
-// InsertManualBooking stores input in tx, which holds artist.Lock. It refuses an overlap before
-// it writes anything.
-func (s *Service) InsertManualBooking(tx *gorm.DB, owner model.Artist, bookedClient model.Client, input ManualBooking) (model.BookingRequest, error) {
+func (s *Service) insertManualBooking(tx *gorm.DB, owner model.Artist, bookedClient model.Client, input ManualBooking) error {
 	interval, err := s.checkArtistSlot(tx, owner, input.StartAt, input.DurationMin)
 	if err != nil {
-		return model.BookingRequest{}, err
+		return err
 	}
-	request := s.buildRequest(database.ResolveID(input.ID), owner, cmp.Or(input.Source, model.SourceArtist))
+	request := s.buildRequest(*input.ID, owner, model.SourceArtist)
 	request.ClientID = bookedClient.ID
 	request.Idea = strings.TrimSpace(input.Idea)
 	request.Placement = trimToOptional(input.Placement)
 	request.PlannedAppointmentCount = max(1, input.PlannedAppointmentCount)
 	if err := insertWithUniqueID(tx, &request); err != nil {
-		return request, err
+		return err
 	}
 	if err := s.transitionRequest(tx, &request, model.RequestConfirmed, nil); err != nil {
-		return request, err
+		return err
 	}
 
 	locked := &lockedRequest{artist: owner, client: bookedClient, request: request}
 	if err := s.applyPricing(tx, locked, input.Pricing); err != nil {
-		return request, err
+		return err
 	}
 	_, err = s.bookFirstAppointment(tx, locked, appointmentPlan{
 		kind:               input.Kind,
 		interval:           interval,
 		notifyClient:       input.NotifyClient,
-		isMessagingEnabled: input.IsMessagingEnabled,
+		isMessagingEnabled: input.NotifyClient,
 	})
 	if err != nil {
-		return request, err
+		return err
 	}
-	return locked.request, realtime.Publish(tx, realtime.RequestUpdated, owner.ID, request.ID)
+	return realtime.Publish(tx, realtime.RequestUpdated, owner.ID, request.ID)
 }
 
 func (s *Service) resolveClient(tx *gorm.DB, artistID uuid.UUID, selection ClientSelection) (model.Client, error) {

@@ -124,8 +124,7 @@ func (s *Service) finishAppointments(tx *gorm.DB, locked *lockedRequest, notifyC
 			return err
 		}
 	}
-	// No further appointment will come, so the last one that took place gets the follow-up.
-	return s.setPlannedAppointmentCount(tx, &locked.request, max(1, countNumberedAppointments(appointments)))
+	return s.Automations.SyncSends(tx, locked.request.ID)
 }
 
 func isCompletedWork(appointment model.Appointment) bool {

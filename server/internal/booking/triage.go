@@ -2,6 +2,7 @@ package booking
 
 import (
 	"context"
+	"fmt"
 	"slices"
 
 	"github.com/google/uuid"
@@ -50,6 +51,9 @@ func (s *Service) ApplyDecisions(ctx context.Context, artistID uuid.UUID, decisi
 	results := make([]DecisionResult, 0, len(decisions))
 	for batch := range slices.Chunk(decisions, triageBatchSize) {
 		err := s.runWithArtistLock(ctx, artistID, func(tx *gorm.DB, owner model.Artist) error {
+			if err := lockDecidedRequests(tx, artistID, batch); err != nil {
+				return err
+			}
 			for _, decision := range batch {
 				result, err := s.tryDecision(tx, owner, decision, declineMessage)
 				if err != nil {
@@ -64,6 +68,20 @@ func (s *Service) ApplyDecisions(ctx context.Context, artistID uuid.UUID, decisi
 		}
 	}
 	return results, nil
+}
+
+// lockDecidedRequests takes every request lock of a batch before its first message locks the
+// daily quota. A concurrent chat send takes the two in that order, and would otherwise deadlock.
+func lockDecidedRequests(tx *gorm.DB, artistID uuid.UUID, batch []Decision) error {
+	requestIDs := make([]uuid.UUID, len(batch))
+	for index, decision := range batch {
+		requestIDs[index] = decision.RequestID
+	}
+	err := tx.Exec("SELECT FROM booking_requests WHERE artist_id = ? AND id IN ? ORDER BY id FOR NO KEY UPDATE", artistID, requestIDs).Error
+	if err != nil {
+		return fmt.Errorf("lock %d requests: %w", len(requestIDs), err)
+	}
+	return nil
 }
 
 // tryDecision applies decision within a savepoint. A refusal is part of the result, not an error.
