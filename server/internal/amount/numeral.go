@@ -30,6 +30,9 @@ func checkUnambiguous(numeral string) error {
 		return nil
 	}
 	decimalReading := strings.TrimSuffix(match[1]+"."+strings.TrimRight(match[2], "0"), ".")
+	if ambiguousNumeral.MatchString(decimalReading) {
+		decimalReading += "0"
+	}
 	return newRefusal(fmt.Sprintf("Do you mean %s or %s? Enter one of those", match[1]+match[2], decimalReading))
 }
 

@@ -12,15 +12,18 @@ import (
 	"needlebook/server/internal/display"
 )
 
-// maxEmailBytes is the limit of an SMTP path (RFC 5321).
-const maxEmailBytes = 254
+const (
+	// maxEmailBytes is the limit of an SMTP path (RFC 5321).
+	maxEmailBytes = 254
+	atomPattern   = "[a-z0-9!#$%&'*+/=?^_`{|}~-]+"
+)
 
 // ErrInvalidEmail refuses text that is not one deliverable address.
 var ErrInvalidEmail = apperror.New(apperror.CodeValidation, "Enter an email address, such as name@example.com")
 
 // deliverableAddress excludes what RFC 5322 allows but mail servers commonly refuse: a quoted or
 // non-ASCII local part, an IP address, and a domain without a top-level label.
-var deliverableAddress = regexp.MustCompile("^[a-z0-9.!#$%&'*+/=?^_`{|}~-]+@([a-z0-9-]+\\.)+[a-z][a-z0-9-]+$")
+var deliverableAddress = regexp.MustCompile(`^` + atomPattern + `(\.` + atomPattern + `)*@([a-z0-9-]+\.)+[a-z][a-z0-9-]+$`)
 
 // NormalizeEmail returns the bare, lowercase address in raw, with its domain in ASCII.
 func NormalizeEmail(raw string) (string, error) {

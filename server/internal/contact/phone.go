@@ -12,6 +12,9 @@ import (
 	"needlebook/server/internal/display"
 )
 
+// maxE164Length is a plus sign and 15 digits.
+const maxE164Length = 16
+
 // The refusals of NormalizePhone.
 var (
 	ErrInvalidPhone       = apperror.New(apperror.CodeValidation, "Enter a full phone number, such as +44 7700 900123")
@@ -40,5 +43,9 @@ func NormalizePhone(raw, regionCode string) (string, error) {
 		phonenumbers.IsPossibleNumberWithReason(number) != phonenumbers.IS_POSSIBLE {
 		return "", ErrInvalidPhone
 	}
-	return phonenumbers.Format(number, phonenumbers.E164), nil
+	formatted := phonenumbers.Format(number, phonenumbers.E164)
+	if len(formatted) > maxE164Length {
+		return "", ErrInvalidPhone
+	}
+	return formatted, nil
 }

@@ -46,7 +46,7 @@ func inspectHeader(source *io.SectionReader) (int64, error) {
 		return 0, errUnsupportedFormat
 	}
 
-	header, _, err := image.DecodeConfig(rewindSource(source))
+	header, _, err := image.DecodeConfig(source)
 	pixelCount := int64(header.Width) * int64(header.Height)
 	switch {
 	case err != nil || pixelCount == 0:
@@ -58,9 +58,4 @@ func inspectHeader(source *io.SectionReader) (int64, error) {
 	default:
 		return pixelCount, nil
 	}
-}
-
-// rewindSource returns an independent reader at the start of source.
-func rewindSource(source *io.SectionReader) *io.SectionReader {
-	return io.NewSectionReader(source, 0, source.Size())
 }

@@ -10,8 +10,6 @@ import (
 	"runtime"
 
 	"github.com/kovidgoyal/imaging"
-	"github.com/kovidgoyal/imaging/prism/meta"
-	"github.com/kovidgoyal/imaging/prism/meta/autometa"
 	"golang.org/x/sync/semaphore"
 )
 
@@ -49,7 +47,11 @@ func (p *Processor) encodeVariants(ctx context.Context, source *io.SectionReader
 	}
 	defer p.pixelBudget.Release(weight)
 
-	normalized, err := decodeNormalized(source)
+	content := make([]byte, source.Size())
+	if _, err := source.ReadAt(content, 0); err != nil {
+		return nil, fmt.Errorf("read spooled upload: %w", err)
+	}
+	normalized, err := decodeNormalized(content)
 	if err != nil {
 		return nil, err
 	}
@@ -66,10 +68,16 @@ func (p *Processor) encodeVariants(ctx context.Context, source *io.SectionReader
 
 // decodeNormalized downscales before it converts and rotates. The decode options of imaging work
 // in the opposite order, which copies the full-size image at each step.
-func decodeNormalized(source *io.SectionReader) (image.Image, error) {
-	metadata, _, err := autometa.Load(rewindSource(source))
-	if err != nil || metadata == nil {
-		return nil, errDamaged
+func decodeNormalized(content []byte) (result image.Image, err error) {
+	// imaging panics on some malformed colour profiles.
+	defer func() {
+		if cause := recover(); cause != nil {
+			err = fmt.Errorf("%w: decoder panicked: %v", errDamaged, cause)
+		}
+	}()
+	metadata, err := loadMetadata(content)
+	if err != nil {
+		return nil, err
 	}
 	// The pixel limit covers one frame, and imaging would decode them all.
 	if metadata.HasFrames {
@@ -77,23 +85,23 @@ func decodeNormalized(source *io.SectionReader) (image.Image, error) {
 	}
 	// imaging converts a CICP colour space, which overrides an ICC profile, only while decoding.
 	colorSpace := imaging.NO_CHANGE_OF_COLORSPACE
-	if metadata.CICP.IsSet {
+	if metadata.CICP.IsSet && !metadata.CICP.IsSRGB() {
 		colorSpace = imaging.SRGB_COLORSPACE
 	}
-	decoded, err := imaging.Decode(rewindSource(source),
+	decoded, err := imaging.Decode(bytes.NewReader(content),
 		imaging.Backends(imaging.GO_IMAGE), imaging.ColorSpace(colorSpace), imaging.AutoOrientation(false))
 	if err != nil {
 		return nil, errDamaged
 	}
 
-	result := downscaleImage(decoded, imageEdge, imaging.CatmullRom)
+	result = downscaleImage(decoded, imageEdge, imaging.CatmullRom)
 	if !metadata.CICP.IsSet {
 		result = applyICCProfile(result, metadata)
 	}
 	if !imaging.IsOpaque(result) {
 		result = imaging.PasteOntoBackground(result, color.White)
 	}
-	return applyOrientation(result, metadata), nil
+	return applyOrientation(result, metadata.ExifData()), nil
 }
 
 func downscaleImage(source image.Image, maxEdge int, filter imaging.ResampleFilter) image.Image {
@@ -106,19 +114,6 @@ func downscaleImage(source image.Image, maxEdge int, filter imaging.ResampleFilt
 	default:
 		return imaging.ResizeWithOpacity(source, 0, maxEdge, filter, imaging.IsOpaque(source))
 	}
-}
-
-// applyICCProfile converts source to sRGB. Like a browser, it ignores a profile that it cannot use.
-func applyICCProfile(source image.Image, metadata *meta.Data) image.Image {
-	profile, err := metadata.ICCProfile()
-	if err != nil || profile == nil {
-		return source
-	}
-	converted, err := imaging.ConvertToSRGB(profile, imaging.Relative, true, source)
-	if err != nil {
-		return source
-	}
-	return converted
 }
 
 func encodeJPEG(source image.Image) ([]byte, error) {
