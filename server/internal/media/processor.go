@@ -83,21 +83,13 @@ func decodeNormalized(content []byte) (result image.Image, err error) {
 	if metadata.HasFrames {
 		return nil, errAnimated
 	}
-	// imaging converts a CICP colour space, which overrides an ICC profile, only while decoding.
-	colorSpace := imaging.NO_CHANGE_OF_COLORSPACE
-	if metadata.CICP.IsSet && !metadata.CICP.IsSRGB() {
-		colorSpace = imaging.SRGB_COLORSPACE
-	}
 	decoded, err := imaging.Decode(bytes.NewReader(content),
-		imaging.Backends(imaging.GO_IMAGE), imaging.ColorSpace(colorSpace), imaging.AutoOrientation(false))
+		imaging.Backends(imaging.GO_IMAGE), imaging.ColorSpace(imaging.NO_CHANGE_OF_COLORSPACE), imaging.AutoOrientation(false))
 	if err != nil {
 		return nil, errDamaged
 	}
 
-	result = downscaleImage(decoded, imageEdge, imaging.CatmullRom)
-	if !metadata.CICP.IsSet {
-		result = applyICCProfile(result, metadata)
-	}
+	result = applyICCProfile(downscaleImage(decoded, imageEdge, imaging.CatmullRom), metadata)
 	if !imaging.IsOpaque(result) {
 		result = imaging.PasteOntoBackground(result, color.White)
 	}

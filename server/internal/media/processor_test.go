@@ -76,7 +76,6 @@ func TestProcessor_ConvertsDisplayP3ToSRGB(t *testing.T) {
 	for name, content := range map[string][]byte{
 		"JPEG with ICC profile": insertICCProfile(t, buildJPEG(t, imaging.New(8, 8, terracotta)), buildDisplayP3Profile(t)),
 		"PNG with ICC profile":  buildPNGWithProfile(t, buildDisplayP3Profile(t)),
-		"PNG with CICP":         buildPNGWithChunk(t, buildPNGChunk(t, "cICP", []byte{12, 13, 0, 1})),
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
