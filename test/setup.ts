@@ -23,12 +23,12 @@ configure({ asyncUtilTimeout: 15_000 });
 /** Tuesday 1 June 2027, 09:00 in Berlin. */
 const START_TIME = Date.parse('2027-06-01T07:00:00Z');
 
-// Each test starts at START_TIME. Time then passes, so that debounces and throttles work.
+// Each test file starts at START_TIME. Time then passes, so that debounces and throttles work.
+const getRealTime = Date.now;
+const clockOffsetMs = START_TIME - getRealTime();
+Date.now = () => getRealTime() + clockOffsetMs;
+
+// HTTP responses and animations update state outside act(). Tests wait for their effects instead.
 beforeEach(() => {
-  const startTick = process.uptime();
-  jest
-    .spyOn(Date, 'now')
-    .mockImplementation(
-      () => START_TIME + Math.floor((process.uptime() - startTick) * 1000),
-    );
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
