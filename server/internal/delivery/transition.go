@@ -96,7 +96,8 @@ func (s *Service) saveState(tx *gorm.DB, row *model.Delivery, state model.Delive
 		return nil
 	}
 
-	result := Result{Outcome: outcomesByState[state], AttemptCount: row.AttemptCount, FailureReason: failureReason}
+	// To the source, the template that replaces a first attempt is a retry.
+	result := Result{Outcome: outcomesByState[state], AttemptCount: max(1, row.AttemptCount), FailureReason: failureReason}
 	if state == model.DeliveryPending {
 		result.NextAttemptAt = new(row.DueAt)
 	} else if row.ProviderID != nil {

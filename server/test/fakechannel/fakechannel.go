@@ -2,6 +2,7 @@
 package fakechannel
 
 import (
+	"cmp"
 	"context"
 	"slices"
 	"sync"
@@ -28,6 +29,7 @@ type FakeChannel struct {
 	mutex        sync.Mutex
 	accepted     []Accepted
 	attemptCount int
+	nextReceipt  delivery.Receipt
 	intercept    func(context.Context, delivery.Envelope) error
 }
 
@@ -50,8 +52,17 @@ func (f *FakeChannel) Send(ctx context.Context, envelope delivery.Envelope) (del
 	}
 	f.mutex.Lock()
 	defer f.mutex.Unlock()
-	f.accepted = append(f.accepted, Accepted{Envelope: envelope, ProviderID: providerID})
-	return delivery.Receipt{ProviderID: providerID}, nil
+	receipt := cmp.Or(f.nextReceipt, delivery.Receipt{ProviderID: providerID})
+	f.nextReceipt = delivery.Receipt{}
+	f.accepted = append(f.accepted, Accepted{Envelope: envelope, ProviderID: receipt.ProviderID})
+	return receipt, nil
+}
+
+// SetNextReceipt replaces the generated receipt of the next accepted envelope.
+func (f *FakeChannel) SetNextReceipt(receipt delivery.Receipt) {
+	f.mutex.Lock()
+	defer f.mutex.Unlock()
+	f.nextReceipt = receipt
 }
 
 // SetInterceptor runs intercept at the start of each Send. It may block, or refuse with an error.

@@ -1,0 +1,105 @@
+// Package testthread plays both ends of one thread: the artist through the API, and the client and
+// the providers through the inbound entry points.
+package testthread
+
+import (
+	"slices"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"needlebook/server/internal/contract"
+	"needlebook/server/test/fakechannel"
+	"needlebook/server/test/testserver"
+)
+
+// WaID is the default WhatsApp number, in digits.
+const WaID = "491701234567"
+
+// Thread is a request whose receipt has been sent.
+type Thread struct {
+	*testserver.Server
+	Artist    *testserver.Artist
+	RequestID uuid.UUID
+
+	t testing.TB
+}
+
+// StartOnEmail starts a server with one thread, to maya@example.com.
+func StartOnEmail(t testing.TB) *Thread {
+	t.Helper()
+	return Create(t, testserver.Start(t).CreateArtist(), testserver.RequestOptions{})
+}
+
+// StartOnWhatsapp starts a server with one thread, to WaID.
+func StartOnWhatsapp(t testing.TB) *Thread {
+	t.Helper()
+	return CreateOnWhatsapp(t, testserver.Start(t).CreateArtist())
+}
+
+// CreateOnWhatsapp adds a thread between artist and WaID.
+func CreateOnWhatsapp(t testing.TB, artist *testserver.Artist) *Thread {
+	t.Helper()
+	return Create(t, artist, testserver.RequestOptions{WhatsappNumber: "+" + WaID})
+}
+
+// Create adds a thread between artist and the client in options.
+func Create(t testing.TB, artist *testserver.Artist, options testserver.RequestOptions) *Thread {
+	t.Helper()
+	thread := &Thread{Server: artist.Server, Artist: artist, RequestID: artist.CreateRequest(options).ID, t: t}
+	thread.RunJobs()
+	return thread
+}
+
+// QueueText posts body as the artist, without waiting for its first attempt.
+func (h *Thread) QueueText(body string) contract.Message {
+	h.t.Helper()
+	return testserver.Decode[contract.Message](h.Artist.Post(h.getMessagesPath(), testserver.JSON{"body": body}))
+}
+
+// SendText posts body as the artist and waits for its first attempt.
+func (h *Thread) SendText(body string) {
+	h.t.Helper()
+	h.QueueText(body)
+	h.RunJobs()
+}
+
+// GetLastMessage returns the newest message as the app sees it.
+func (h *Thread) GetLastMessage() contract.Message {
+	h.t.Helper()
+	return h.listMessages()[0]
+}
+
+// ListReplyBodies returns the text of the inbound messages, oldest first.
+func (h *Thread) ListReplyBodies() []string {
+	h.t.Helper()
+	var bodies []string
+	for _, message := range slices.Backward(h.listMessages()) {
+		if message.Direction == contract.MessageDirectionIn {
+			bodies = append(bodies, message.Body)
+		}
+	}
+	return bodies
+}
+
+// GetLastAccepted returns the newest envelope that the channel accepted, of any thread.
+func (h *Thread) GetLastAccepted() fakechannel.Accepted {
+	h.t.Helper()
+	accepted := h.Channel.ListAccepted()
+	require.NotEmpty(h.t, accepted)
+	return accepted[len(accepted)-1]
+}
+
+// IsOptedOut returns the opt-out of the client as the app sees it.
+func (h *Thread) IsOptedOut() bool {
+	h.t.Helper()
+	return h.Artist.GetRequest(h.RequestID).Client.OptedOut
+}
+
+func (h *Thread) listMessages() []contract.Message {
+	h.t.Helper()
+	return testserver.Decode[contract.MessagePage](h.Artist.Get(h.getMessagesPath())).Items
+}
+
+func (h *Thread) getMessagesPath() string { return "/requests/" + h.RequestID.String() + "/messages" }
