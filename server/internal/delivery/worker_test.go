@@ -17,7 +17,7 @@ import (
 	"needlebook/server/test/testthread"
 )
 
-// startWorker returns a function that shuts the worker down and waits for it.
+// startWorker returns a function that cancels the worker, calls afterCancel and waits for the worker.
 func startWorker(t *testing.T, service *delivery.Service, afterCancel func()) (stopWorker func()) {
 	ctx, cancel := context.WithCancel(t.Context())
 	var group sync.WaitGroup

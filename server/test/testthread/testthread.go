@@ -3,6 +3,7 @@
 package testthread
 
 import (
+	"net/http"
 	"slices"
 	"testing"
 
@@ -44,9 +45,12 @@ func CreateOnWhatsapp(t testing.TB, artist *testserver.Artist) *Thread {
 	return Create(t, artist, testserver.RequestOptions{WhatsappNumber: "+" + WaID})
 }
 
-// Create adds a thread between artist and the client in options.
+// Create adds a thread between artist and the client in options. It turns off the alert mail of
+// artist, so that the channel carries only messages to clients.
 func Create(t testing.TB, artist *testserver.Artist, options testserver.RequestOptions) *Thread {
 	t.Helper()
+	preferences := testserver.JSON{"mutedKinds": []string{}, "isEmailFallbackEnabled": false, "appointmentReminderMin": 0}
+	artist.Put("/notification-preferences", preferences).RequireStatus(http.StatusOK)
 	thread := &Thread{Server: artist.Server, Artist: artist, RequestID: artist.CreateRequest(options).ID, t: t}
 	thread.RunJobs()
 	return thread
@@ -55,7 +59,7 @@ func Create(t testing.TB, artist *testserver.Artist, options testserver.RequestO
 // QueueText posts body as the artist, without waiting for its first attempt.
 func (h *Thread) QueueText(body string) contract.Message {
 	h.t.Helper()
-	return testserver.Decode[contract.Message](h.Artist.Post(h.getMessagesPath(), testserver.JSON{"body": body}))
+	return h.Artist.SendMessage(h.RequestID, body)
 }
 
 // SendText posts body as the artist and waits for its first attempt.
@@ -68,14 +72,14 @@ func (h *Thread) SendText(body string) {
 // GetLastMessage returns the newest message as the app sees it.
 func (h *Thread) GetLastMessage() contract.Message {
 	h.t.Helper()
-	return h.listMessages()[0]
+	return h.Artist.ListMessages(h.RequestID)[0]
 }
 
 // ListReplyBodies returns the text of the inbound messages, oldest first.
 func (h *Thread) ListReplyBodies() []string {
 	h.t.Helper()
 	var bodies []string
-	for _, message := range slices.Backward(h.listMessages()) {
+	for _, message := range slices.Backward(h.Artist.ListMessages(h.RequestID)) {
 		if message.Direction == contract.MessageDirectionIn {
 			bodies = append(bodies, message.Body)
 		}
@@ -96,10 +100,3 @@ func (h *Thread) IsOptedOut() bool {
 	h.t.Helper()
 	return h.Artist.GetRequest(h.RequestID).Client.OptedOut
 }
-
-func (h *Thread) listMessages() []contract.Message {
-	h.t.Helper()
-	return testserver.Decode[contract.MessagePage](h.Artist.Get(h.getMessagesPath())).Items
-}
-
-func (h *Thread) getMessagesPath() string { return "/requests/" + h.RequestID.String() + "/messages" }
