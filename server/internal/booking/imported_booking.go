@@ -55,7 +55,7 @@ func (s *Service) InsertImportedBookings(tx *gorm.DB, owner model.Artist, bookin
 			return fmt.Errorf("insert imported %T of artist %s: %w", rows, owner.ID, err)
 		}
 	}
-	if err := s.Payments.RecordImportedDeposits(tx, requests); err != nil {
+	if err := s.Payments.RecordImportedDeposits(tx, owner, requests); err != nil {
 		return err
 	}
 	return s.Automations.SyncSends(tx, requestIDs...)

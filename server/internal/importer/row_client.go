@@ -68,8 +68,7 @@ func parsePhone(cell, regionCode string) (string, error) {
 	if errors.Is(err, contact.ErrCountryCodeMissing) {
 		return "", &missingOptionError{cause: err, cell: cell}
 	}
-	// A spreadsheet that stores a foreign number as a number drops its plus sign.
-	if !strings.HasPrefix(text, "+") && isValidInternationalNumber("+"+text) && !isValidInternationalNumber(number) {
+	if lacksPlusSign(text, regionCode) {
 		number, err = contact.NormalizePhone("+"+text, "")
 	}
 	if err != nil {
@@ -78,7 +77,17 @@ func parsePhone(cell, regionCode string) (string, error) {
 	return number, nil
 }
 
-func isValidInternationalNumber(text string) bool {
-	number, err := phonenumbers.Parse(text, "")
-	return err == nil && phonenumbers.IsValidNumber(number)
+// lacksPlusSign reports whether text is an international number that a spreadsheet stored as a
+// number. A valid mobile number of regionCode takes precedence over that reading.
+func lacksPlusSign(text, regionCode string) bool {
+	if strings.HasPrefix(text, "+") || strings.HasPrefix(text, "0") {
+		return false
+	}
+	if national, err := phonenumbers.Parse(text, regionCode); err == nil {
+		if numberType := phonenumbers.GetNumberType(national); numberType == phonenumbers.MOBILE || numberType == phonenumbers.FIXED_LINE_OR_MOBILE {
+			return false
+		}
+	}
+	international, err := phonenumbers.Parse("+"+text, "")
+	return err == nil && phonenumbers.IsValidNumber(international)
 }

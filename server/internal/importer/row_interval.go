@@ -57,12 +57,12 @@ func (p rowParser) parseStartCells(source row) (timeCell, error) {
 	if err != nil {
 		return timeCell{}, err
 	}
-	merged := timeCell{
-		date:     cmp.Or(startCell.date, dateCell.date),
-		startMin: cmp.Or(startCell.startMin, dateCell.startMin),
-		endMin:   cmp.Or(startCell.endMin, dateCell.endMin),
-		location: cmp.Or(startCell.location, dateCell.location, p.artist.Timezone.Location),
+	merged := startCell
+	if startCell.startMin == nil {
+		merged = dateCell
 	}
+	merged.date = cmp.Or(startCell.date, dateCell.date)
+	merged.location = cmp.Or(merged.location, p.artist.Timezone.Location)
 	switch {
 	case merged.date == nil:
 		return timeCell{}, newRowError("This booking has a time but no date.")

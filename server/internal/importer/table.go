@@ -19,6 +19,8 @@ const (
 	maxColumnCount = 200
 	// maxPreambleRowCount is how many non-empty rows are searched for the header.
 	maxPreambleRowCount = 20
+	// minKnownHeaderCount is how many named fields make a row the header beyond doubt.
+	minKnownHeaderCount = 2
 )
 
 var (
@@ -117,19 +119,21 @@ func splitHeader(rows []row) table {
 }
 
 // findHeaderIndex returns the index of the header, or -1 when rows begin with data. Of the rows
-// above the first contact or date, the header names the most fields, or else has the most cells.
+// above the data, the header names the most fields, or else has the most cells.
 func findHeaderIndex(rows []row) int {
-	headerIndex, bestScore := -1, 0
+	headerIndex, bestScore, hasSeenData := -1, 0, false
 	for index, candidate := range rows[:min(len(rows), maxPreambleRowCount)] {
 		values := candidate.listValues()
 		if slices.ContainsFunc(values, isContactOrDate) {
-			// A title can hold a date too, as in "Exported", "2027-06-01".
-			if len(values) > 2 {
-				break
-			}
+			hasSeenData = true
 			continue
 		}
-		if score := countNamedFields(values)*maxColumnCount + len(values); score > bestScore {
+		// Known headers outweigh a date or contact above them, which a title can hold too.
+		fieldCount := countNamedFields(values)
+		if fieldCount >= minKnownHeaderCount {
+			return index
+		}
+		if score := fieldCount*maxColumnCount + len(values); score > bestScore && !hasSeenData {
 			headerIndex, bestScore = index, score
 		}
 	}

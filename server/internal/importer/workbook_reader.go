@@ -24,6 +24,7 @@ var (
 	errUnreadableWorkbook = newFileError(`We can't open this workbook: it is damaged, too large or not an Excel file. Save it as "CSV UTF-8" and try again.`)
 
 	fiveDigitNumberPattern = regexp.MustCompile(`\b\d{2}\D?\d{3}\b`)
+	threeDecimalsPattern   = regexp.MustCompile(`^\d{1,3}\.\d\d[1-9]$`)
 	displayedTimePattern   = regexp.MustCompile(`\d:\d|[AP]M`)
 )
 
@@ -51,7 +52,7 @@ func readWorkbookRows(content []byte) (bestRows []row, err error) {
 			continue
 		}
 		fieldCount := countNamedFields(data.headers)
-		if fieldCount > 1 {
+		if fieldCount >= minKnownHeaderCount {
 			clientSheets = append(clientSheets, sheet)
 		}
 		if len(clientSheets) > 1 {
@@ -105,12 +106,9 @@ func readSheetRows(workbook *excelize.File, sheet string) (rows []row, err error
 
 // formatWorkbookCell returns a cell as locale-independent text.
 func formatWorkbookCell(stored, displayed string, isDate1904 bool) string {
-	if stored == displayed {
-		return stored
-	}
 	number, err := strconv.ParseFloat(stored, 64)
-	if err != nil {
-		return stored
+	if err != nil || stored == displayed {
+		return padThreeDecimals(stored)
 	}
 	if date, isDate := formatDateSerial(number, isDate1904); isDate && !fiveDigitNumberPattern.MatchString(displayed) {
 		return date
@@ -120,7 +118,12 @@ func formatWorkbookCell(stored, displayed string, isDate1904 bool) string {
 		return fmt.Sprintf("%02d:%02d", minutes/60, minutes%60)
 	}
 	// Rounding removes the binary error of a computed cell, as in 99.900000000000006.
-	return strings.TrimSuffix(strings.TrimRight(strconv.FormatFloat(number, 'f', 6, 64), "0"), ".")
+	return padThreeDecimals(strings.TrimSuffix(strings.TrimRight(strconv.FormatFloat(number, 'f', 6, 64), "0"), "."))
+}
+
+// padThreeDecimals keeps the point of a stored number such as 112.125 from being read as a thousands separator.
+func padThreeDecimals(text string) string {
+	return threeDecimalsPattern.ReplaceAllString(text, "${0}0")
 }
 
 // formatDateSerial returns a spreadsheet's day number as an ISO date, with its time unless that is midnight.

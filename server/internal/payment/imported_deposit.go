@@ -12,7 +12,7 @@ import (
 
 // RecordImportedDeposits records the deposit of each of requests as paid. The requests were
 // inserted in tx, so their ledgers are empty.
-func (s *Service) RecordImportedDeposits(tx *gorm.DB, requests []model.BookingRequest) error {
+func (s *Service) RecordImportedDeposits(tx *gorm.DB, owner model.Artist, requests []model.BookingRequest) error {
 	var payments []model.Payment
 	var requestIDs []uuid.UUID
 	for _, request := range requests {
@@ -37,8 +37,9 @@ func (s *Service) RecordImportedDeposits(tx *gorm.DB, requests []model.BookingRe
 	if err := tx.Create(&payments).Error; err != nil {
 		return fmt.Errorf("insert %d imported deposits: %w", len(payments), err)
 	}
-	err := tx.Exec("UPDATE booking_requests SET paid_minor = deposit_minor, last_payment_kind = ? WHERE id IN ?",
-		model.PaymentReceived, requestIDs).Error
+	// The due date applies if the artist removes the payment again.
+	err := tx.Exec("UPDATE booking_requests SET paid_minor = deposit_minor, last_payment_kind = ?, deposit_due_at = ? WHERE id IN ?",
+		model.PaymentReceived, s.computeDefaultDueDate(owner), requestIDs).Error
 	if err != nil {
 		return fmt.Errorf("update ledger summary of %d imported requests: %w", len(requestIDs), err)
 	}
