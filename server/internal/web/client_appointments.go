@@ -11,6 +11,7 @@ import (
 	"needlebook/server/internal/booking"
 	"needlebook/server/internal/calendar"
 	"needlebook/server/internal/consent"
+	"needlebook/server/internal/healedphoto"
 	"needlebook/server/internal/model"
 )
 
@@ -44,16 +45,13 @@ func (h *Handler) isUpcoming(appointment model.Appointment) bool {
 }
 
 func (h *Handler) buildAppointmentSections(view booking.ClientView) appointmentSections {
-	var sections appointmentSections
+	sections := appointmentSections{CanSendHealedPhotos: healedphoto.AcceptsPhotos(view.Appointments, h.Clock.Now())}
 	for _, appointment := range view.Appointments {
 		item := h.buildAppointmentView(view, appointment)
 		if h.isUpcoming(appointment) {
 			sections.UpcomingAppointments = append(sections.UpcomingAppointments, item)
-			continue
-		}
-		sections.PastAppointments = append(sections.PastAppointments, item)
-		if appointment.Status != model.AppointmentCancelled && appointment.Kind != model.AppointmentConsultation {
-			sections.CanSendHealedPhotos = true
+		} else {
+			sections.PastAppointments = append(sections.PastAppointments, item)
 		}
 	}
 	return sections

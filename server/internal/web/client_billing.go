@@ -52,11 +52,12 @@ func buildPayableDepositView(view booking.ClientView, billing payment.Billing) *
 		result.Details = []string{"Waiting for " + view.Artist.DisplayName + " to confirm it has arrived"}
 		result.Instructions = view.Artist.PaymentInstructions
 	} else {
+		duePrefix := "By "
 		if billing.DepositState == payment.DepositOverdue {
-			result.Heading = deposit + " overdue"
+			result.Heading, duePrefix = deposit+" overdue", "It was due "
 		}
 		if billing.DepositDueAt != nil {
-			result.Details = []string{"Due " + newTimeFormatter(view.Artist).FormatDateTime(*billing.DepositDueAt)}
+			result.Details = []string{duePrefix + newTimeFormatter(view.Artist).FormatDateTime(*billing.DepositDueAt)}
 		}
 		result.Instructions = cmp.Or(view.Artist.PaymentInstructions, "Ask "+view.Artist.DisplayName+" below how to pay.")
 		result.ReportPath = buildClientBookingPath(view.Request) + "/deposit"

@@ -85,7 +85,7 @@ func (h *Handler) renderClientBooking(c *gin.Context, status int, view booking.C
 	if data.Thread, err = h.loadThreadView(ctx, view, c.Query(threadCursorParameter), posted); err != nil {
 		return err
 	}
-	return h.renderPage(c, status, page{Template: "client-booking", Title: "Your booking", Artist: h.buildArtistView(view.Artist), Data: data})
+	return h.renderPage(c, status, page{Template: "client_booking", Title: "Your booking", Artist: h.buildArtistView(view.Artist), Data: data})
 }
 
 func (h *Handler) buildOpenOfferView(view booking.ClientView) *openOfferView {

@@ -19,28 +19,26 @@ var errFlashDesignUnavailable = apperror.New(apperror.CodeFlashTaken,
 	"That design is no longer available, but you can still send an idea of your own.")
 
 type flashDesignView struct {
-	ID      uuid.UUID
-	Title   string
-	Image   imageView
-	Price   string
-	Details string
-	IsTaken bool
+	ID       uuid.UUID
+	Title    string
+	Image    imageView
+	Price    string
+	Details  string
+	IsOneOff bool
+	IsTaken  bool
 	// RequestPath is empty while intake is closed.
 	RequestPath string
 }
 
 func (h *Handler) buildFlashDesignView(design model.FlashDesign) flashDesignView {
-	edition := "One-off"
-	if design.IsRepeatable {
-		edition = ""
-	}
 	return flashDesignView{
-		ID:      design.ID,
-		Title:   design.Title,
-		Image:   buildImageView(h.Media.BuildPublicURLs(design.ImageID)),
-		Price:   display.FormatMoney(design.PriceMinor, design.Currency),
-		Details: joinDetails(formatSize(design.SizeCm), display.FormatDuration(design.DurationMin), edition),
-		IsTaken: design.IsTaken,
+		ID:       design.ID,
+		Title:    design.Title,
+		Image:    buildImageView(h.Media.BuildPublicURLs(design.ImageID)),
+		Price:    display.FormatMoney(design.PriceMinor, design.Currency),
+		Details:  joinDetails(formatSize(design.SizeCm), display.FormatDuration(design.DurationMin)),
+		IsOneOff: !design.IsRepeatable,
+		IsTaken:  design.IsTaken,
 	}
 }
 

@@ -70,7 +70,9 @@ func (h *Handler) RegisterRoutes(router *gin.Engine) error {
 	h.registerErasureRoutes(r)
 	h.registerConsentRoutes(r)
 	h.registerHealedPhotoRoutes(r)
-	router.NoRoute(h.renderUnknownRoute)
+	// An export streams a ZIP, which gzip cannot shrink.
+	h.registerExportRoutes(routes{group: router, renderError: h.renderError})
+	router.NoRoute(h.renderNotFound)
 	return nil
 }
 

@@ -37,5 +37,5 @@ func (h *Handler) renderNoteForm(c *gin.Context, status int, owner model.Artist,
 			IsOptional:  true,
 		}),
 	}
-	return h.renderPage(c, status, page{Template: "note-form", Title: content.Heading, Artist: h.buildArtistView(owner), Data: data})
+	return h.renderPage(c, status, page{Template: "note_form", Title: content.Heading, Artist: h.buildArtistView(owner), Data: data})
 }

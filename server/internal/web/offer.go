@@ -27,6 +27,12 @@ type offerData struct {
 	ExpiresAt    string
 }
 
+type pickedOfferData struct {
+	Time    intervalView
+	Deposit string
+	Alert   string
+}
+
 type slotView struct {
 	intervalView
 	// Value is the start in RFC 3339 form.
@@ -69,7 +75,7 @@ func (h *Handler) pickSlot(c *gin.Context) error {
 	return redirectAfterPost(c, c.Request.URL.Path)
 }
 
-// renderOffer shows the offer in its current state. alert is shown only while it is open.
+// renderOffer shows the offer in its current state. alert is the reason for a refused pick.
 func (h *Handler) renderOffer(c *gin.Context, status int, alert string) error {
 	view, err := h.Bookings.GetOfferByToken(c.Request.Context(), c.Param("token"))
 	if err != nil {
@@ -89,17 +95,12 @@ func (h *Handler) renderOffer(c *gin.Context, status int, alert string) error {
 		deposit = display.FormatMoney(billing.DepositOutstandingMinor, billing.Currency)
 	}
 	if isBooked {
-		data := pickedOfferData{Time: h.buildAppointmentInterval(view.Artist, *view.Appointment), Deposit: deposit}
-		return h.renderPage(c, status, page{Template: "offer-picked", Title: "You’re booked in", Artist: h.buildArtistView(view.Artist), Data: data})
+		data := pickedOfferData{Time: h.buildAppointmentInterval(view.Artist, *view.Appointment), Deposit: deposit, Alert: alert}
+		return h.renderPage(c, status, page{Template: "offer_picked", Title: "You’re booked in", Artist: h.buildArtistView(view.Artist), Data: data})
 	}
 	data := h.buildOfferData(view)
 	data.Alert, data.Deposit = alert, deposit
 	return h.renderPage(c, status, page{Template: "offer", Title: "Pick your time", Artist: h.buildArtistView(view.Artist), Data: data})
-}
-
-type pickedOfferData struct {
-	Time    intervalView
-	Deposit string
 }
 
 func (h *Handler) buildOfferData(view booking.OfferView) offerData {

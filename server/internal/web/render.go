@@ -5,9 +5,11 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
+	"strings"
 
 	"github.com/gin-gonic/gin"
 
+	"needlebook/server/internal/api"
 	"needlebook/server/internal/apperror"
 )
 
@@ -76,8 +78,14 @@ func (h *Handler) renderNotice(c *gin.Context, status int, content notice) error
 	return h.renderPage(c, status, page{Template: "notice", Title: content.Title, Artist: content.Artist, Data: content})
 }
 
-// renderError answers with the page for err, and logs err if it is not a refusal.
+func (h *Handler) renderNotFound(c *gin.Context) { h.renderError(c, apperror.ErrNotFound) }
+
+// renderError answers with the page for err or, under /api, with its JSON problem.
 func (h *Handler) renderError(c *gin.Context, err error) {
+	if strings.HasPrefix(c.Request.URL.Path+"/", "/api/") {
+		api.WriteProblem(c, err)
+		return
+	}
 	refusal := classifyError(c, err)
 	content := notice{Icon: "circle-alert", Title: "That didn’t work", Text: refusal.Detail}
 	if refusal.Code == apperror.CodeNotFound {

@@ -104,7 +104,7 @@ func (h *Handler) renderRequestForm(c *gin.Context, status int, opened requestFo
 	}
 	data.Questions = h.buildQuestionFields(owner, questions, posted)
 	return h.renderPage(c, status, page{
-		Template: "request-form",
+		Template: "request_form",
 		Title:    "Request a tattoo",
 		Artist:   h.buildArtistView(owner),
 		Preview:  h.buildLinkPreview(owner, "/book"),

@@ -2,11 +2,9 @@ package web
 
 import (
 	"net/http"
-	"strings"
 
 	"github.com/gin-gonic/gin"
 
-	"needlebook/server/internal/api"
 	"needlebook/server/internal/apperror"
 )
 
@@ -50,12 +48,4 @@ func (h *Handler) serveAsset(c *gin.Context) error {
 	c.Header("Cache-Control", "public, max-age=31536000, immutable")
 	c.Data(http.StatusOK, asset.contentType, asset.content)
 	return nil
-}
-
-func (h *Handler) renderUnknownRoute(c *gin.Context) {
-	if strings.HasPrefix(c.Request.URL.Path+"/", "/api/") {
-		api.WriteProblem(c, apperror.ErrNotFound)
-		return
-	}
-	h.renderError(c, apperror.ErrNotFound)
 }

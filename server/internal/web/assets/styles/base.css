@@ -50,7 +50,8 @@ body {
   min-height: 100dvh;
   background: var(--screen);
   color: var(--text);
-  font-family: system-ui, sans-serif;
+  font-family:
+    -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Inter, Arial, sans-serif;
   font-size: 0.9375rem;
   line-height: 1.4;
   overflow-wrap: anywhere;

@@ -35,3 +35,13 @@
   padding-top: 8px;
   border-top: 1px solid var(--card-border);
 }
+
+@media (min-width: 900px) {
+  .page.client-booking {
+    grid-template-columns: 1fr 1fr;
+  }
+
+  .client-booking #messages {
+    padding-top: 12px;
+  }
+}

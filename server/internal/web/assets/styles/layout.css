@@ -71,7 +71,7 @@
   margin-top: 8px;
 }
 
-.notice-body :is(.card, .field) {
+.notice-body :is(.card, .field, .alert) {
   text-align: start;
 }
 

@@ -54,7 +54,7 @@
 .flash {
   display: flex;
   flex-direction: column;
-  gap: 10px;
+  gap: 8px;
   padding: 6px;
 }
 
@@ -64,10 +64,13 @@
 }
 
 .flash h3 {
-  display: flex;
-  flex-wrap: wrap;
+  margin-bottom: 2px;
+  font: 1.3125rem/1.15 var(--serif);
+}
+
+.flash .tags {
   justify-content: space-between;
-  column-gap: 8px;
+  padding-inline: 6px;
 }
 
 .flash .button,
