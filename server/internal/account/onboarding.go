@@ -3,6 +3,7 @@ package account
 import (
 	"context"
 	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -14,8 +15,19 @@ import (
 )
 
 // CompleteOnboarding creates the published profile of a user with its default form, hours and
-// automations.
-func (s *Service) CompleteOnboarding(ctx context.Context, userID uuid.UUID, input artist.CreateInput) (artist.Profile, error) {
+// automations. Repeating it with the same handle, as after a lost response, returns that profile.
+func (s *Service) CompleteOnboarding(ctx context.Context, principal auth.Principal, input artist.CreateInput) (artist.Profile, error) {
+	if principal.ArtistID == uuid.Nil {
+		return s.createArtist(ctx, principal.UserID, input)
+	}
+	profile, err := s.Artists.GetProfile(ctx, principal.ArtistID)
+	if err == nil && !strings.EqualFold(profile.Handle, strings.TrimSpace(input.Handle)) {
+		return artist.Profile{}, artist.ErrProfileExists
+	}
+	return profile, err
+}
+
+func (s *Service) createArtist(ctx context.Context, userID uuid.UUID, input artist.CreateInput) (artist.Profile, error) {
 	var profile artist.Profile
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if _, err := auth.LockUser(tx, userID); err != nil {

@@ -10,7 +10,7 @@ import (
 
 // CreateProfile implements POST /profile.
 func (s *Server) CreateProfile(ctx context.Context, request contract.CreateProfileRequestObject) (contract.CreateProfileResponseObject, error) {
-	profile, err := s.Accounts.CompleteOnboarding(ctx, getPrincipal(ctx).UserID, artist.CreateInput{
+	profile, err := s.Accounts.CompleteOnboarding(ctx, getPrincipal(ctx), artist.CreateInput{
 		DisplayName: request.Body.DisplayName,
 		Handle:      request.Body.Handle,
 		Timezone:    request.Body.Timezone,

@@ -68,8 +68,8 @@ func (s *Service) Issue(tx *gorm.DB, scope Scope, userID *uuid.UUID, lifetime ti
 
 func (s *Service) enforceRateLimit(tx *gorm.DB, scope Scope, userID *uuid.UUID) error {
 	// The lock makes concurrent requests for one subject count each other.
-	if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtext(?), hashtext(?))", scope.Purpose, scope.Subject).Error; err != nil {
-		return fmt.Errorf("lock %s codes: %w", scope.Purpose, err)
+	if err := database.LockKey(tx, string(scope.Purpose)+" "+scope.Subject); err != nil {
+		return err
 	}
 	var recentCount int64
 	err := tx.Model(&model.OneTimeCode{}).
