@@ -28,7 +28,8 @@ func TestClientBooking_ShowsAppointmentInItsOwnZone(t *testing.T) {
 
 	actual := f.openPage(f.bookingPath)
 
-	assert.Equal(t, "Monday 14 June 11:00 to 14:00, Berlin time Sternum · 14 cm Weserstraße 21 Add to calendar", actual.getText(".appointment"))
+	expected := []string{"Monday 14 June", "11:00 to 14:00, Berlin time", "Sternum · 14 cm", "Weserstraße 21"}
+	assert.Equal(t, expected, actual.listTexts(".appointment h2, .appointment p"))
 }
 
 func TestClientBooking_HidesAddressBeforeConfirmation(t *testing.T) {

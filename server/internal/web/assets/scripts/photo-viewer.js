@@ -4,18 +4,21 @@ const STEP_BY_KEY = { ArrowLeft: -1, ArrowRight: 1 };
 class PhotoViewer extends HTMLElement {
   /** @type {HTMLAnchorElement[]} */
   links = [];
+  index = 0;
+  trackWidth = 0;
 
   connectedCallback() {
     this.dialog = this.querySelector('dialog');
     this.track = this.querySelector('.viewer-track');
-    this.track.addEventListener('scroll', () => this.updateLabels());
+    this.track.addEventListener('scroll', () => this.handleScroll());
+    new ResizeObserver(() => this.showPhoto(this.index)).observe(this.track);
     this.closest('main').addEventListener('click', event =>
       this.handleClick(event),
     );
     this.addEventListener('keydown', event => {
       if (event.key in STEP_BY_KEY) {
         event.preventDefault();
-        this.showPhoto(this.getIndex() + STEP_BY_KEY[event.key]);
+        this.showPhoto(this.index + STEP_BY_KEY[event.key]);
       }
     });
   }
@@ -28,7 +31,7 @@ class PhotoViewer extends HTMLElement {
       event.preventDefault();
       this.openLink(link);
     } else if (stepButton) {
-      this.showPhoto(this.getIndex() + Number(stepButton.dataset.step));
+      this.showPhoto(this.index + Number(stepButton.dataset.step));
     } else if (event.target.closest('[data-close]')) {
       this.dialog.close();
     }
@@ -52,20 +55,23 @@ class PhotoViewer extends HTMLElement {
 
   /** @param {number} index Wraps around at both ends. */
   showPhoto(index) {
-    const wrappedIndex = (index + this.links.length) % this.links.length;
-    this.track.scrollLeft = wrappedIndex * this.track.clientWidth;
+    this.index = (index + this.links.length) % this.links.length;
+    this.trackWidth = this.track.clientWidth;
+    this.track.scrollLeft = this.index * this.trackWidth;
     this.updateLabels();
   }
 
-  /** @returns {number} 0 while the dialog is closed. */
-  getIndex() {
-    return Math.round(this.track.scrollLeft / this.track.clientWidth) || 0;
+  /** Ignores the scroll that a resize causes, so rotation keeps the photo. */
+  handleScroll() {
+    if (this.track.clientWidth === this.trackWidth) {
+      this.index = Math.round(this.track.scrollLeft / this.trackWidth);
+      this.updateLabels();
+    }
   }
 
   updateLabels() {
-    const index = this.getIndex();
-    const position = `${index + 1} of ${this.links.length}`;
-    const caption = this.links[index]?.dataset.caption ?? '';
+    const position = `${this.index + 1} of ${this.links.length}`;
+    const caption = this.links[this.index]?.dataset.caption ?? '';
     this.querySelector('[data-position]').textContent = position;
     this.querySelector('[aria-live]').textContent = caption;
   }
