@@ -22,7 +22,7 @@ type Server struct {
 
 // RegisterRoutes adds every operation of the contract to router.
 func (s *Server) RegisterRoutes(router gin.IRouter) error {
-	spec, err := contract.GetSpec()
+	spec, err := contract.LoadSpec()
 	if err != nil {
 		return fmt.Errorf("load OpenAPI contract: %w", err)
 	}

@@ -20,7 +20,7 @@ import (
 type JSON = map[string]any
 
 var loadContractRouter = sync.OnceValues(func() (routers.Router, error) {
-	spec, err := contract.GetSpec()
+	spec, err := contract.LoadSpec()
 	if err != nil {
 		return nil, err
 	}
