@@ -35,7 +35,7 @@ type BlockDetail struct {
 
 // ListBlocks returns the blocks that overlap period, earliest first.
 func (s *Service) ListBlocks(ctx context.Context, artistID uuid.UUID, period Interval) ([]BlockDetail, error) {
-	if !period.EndAt.After(period.StartAt) {
+	if period.IsEmpty() {
 		return nil, errEmptyRange
 	}
 	var blocks []BlockDetail

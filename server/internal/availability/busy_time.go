@@ -2,7 +2,6 @@ package availability
 
 import (
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -68,7 +67,7 @@ func checkFree(db *gorm.DB, filter busyFilter, slot Interval) error {
 	if err != nil {
 		return err
 	}
-	if slices.ContainsFunc(busy, slot.Overlaps) {
+	if len(busy) > 0 {
 		return ErrSlotUnavailable
 	}
 	return nil

@@ -26,9 +26,14 @@ type SlotSearch struct {
 // busy must be sorted by StartAt and already include the buffer. Its intervals may overlap.
 func ComputeFreeSlots(schedule Schedule, busy []Interval, search SlotSearch, now time.Time) []time.Time {
 	startRange := schedule.computeStartRange(search, now)
-	duration := convertMinutes(search.DurationMin)
+	if startRange.IsEmpty() {
+		return nil
+	}
 	firstDate, _ := wallclock.SplitInstant(startRange.StartAt, schedule.Timezone.Location)
 	lastDate, _ := wallclock.SplitInstant(startRange.EndAt, schedule.Timezone.Location)
+	// The inner loop compares Unix nanoseconds, which costs far less than comparing time.Time values.
+	fromNanos, toNanos := startRange.StartAt.UnixNano(), startRange.EndAt.UnixNano()
+	durationNanos := convertMinutes(search.DurationMin).Nanoseconds()
 
 	var starts []time.Time
 	for date := firstDate; !date.After(lastDate); date = date.Add(wallclock.DayLength) {
@@ -38,20 +43,21 @@ func ComputeFreeSlots(schedule Schedule, busy []Interval, search SlotSearch, now
 		}
 		day := wallclock.NewDay(date, schedule.Timezone.Location)
 		closesAt, _ := day.ResolveTime(convertMinutes(hours.EndMin))
+		lastStartNanos := min(closesAt.UnixNano()-durationNanos, toNanos-1)
 		for startMin := hours.StartMin; startMin < hours.EndMin; startMin += schedule.GranularityMin {
 			startAt, isSkipped := day.ResolveTime(convertMinutes(startMin))
-			if isSkipped || startAt.Before(startRange.StartAt) {
-				continue
-			}
-			slot := Interval{StartAt: startAt, EndAt: startAt.Add(duration)}
-			if slot.EndAt.After(closesAt) || !startAt.Before(startRange.EndAt) {
+			startNanos := startAt.UnixNano()
+			if startNanos > lastStartNanos {
 				break
 			}
+			if isSkipped || startNanos < fromNanos {
+				continue
+			}
 			// Starts ascend, so an interval that has ended cannot overlap a later slot.
-			for len(busy) > 0 && !busy[0].EndAt.After(startAt) {
+			for len(busy) > 0 && busy[0].EndAt.UnixNano() <= startNanos {
 				busy = busy[1:]
 			}
-			if len(busy) == 0 || !slot.Overlaps(busy[0]) {
+			if len(busy) == 0 || startNanos+durationNanos <= busy[0].StartAt.UnixNano() {
 				starts = append(starts, startAt)
 			}
 		}

@@ -16,9 +16,7 @@ type Interval struct {
 	EndAt   time.Time
 }
 
-// Overlaps reports whether i and other share an instant. Adjacent intervals do not overlap.
-func (i Interval) Overlaps(other Interval) bool {
-	return i.StartAt.Before(other.EndAt) && other.StartAt.Before(i.EndAt)
-}
+// IsEmpty reports whether i contains no instant.
+func (i Interval) IsEmpty() bool { return !i.EndAt.After(i.StartAt) }
 
 func convertMinutes(minuteCount int) time.Duration { return time.Duration(minuteCount) * time.Minute }

@@ -44,7 +44,7 @@ func (s *Service) ListSlots(ctx context.Context, artistID uuid.UUID, query SlotQ
 	duration := convertMinutes(query.DurationMin)
 
 	startRange := schedule.computeStartRange(query.SlotSearch, now)
-	if !startRange.EndAt.After(startRange.StartAt) {
+	if startRange.IsEmpty() {
 		return nil, nil
 	}
 	busy, err := loadBusyIntervals(db, newSlotFilter(schedule, query.MovedAppointmentID),
