@@ -27,7 +27,7 @@ func buildStarterForm() model.FormVersion {
 	}
 	version.Questions = append(version.Questions, model.Question{
 		Kind:    model.QuestionCustom,
-		Label:   "If you answered yes, or there is anything else I should know, tell me more",
+		Label:   "Any details, or anything else I should know?",
 		Type:    model.QuestionLongText,
 		Options: []string{},
 	})

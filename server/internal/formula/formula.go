@@ -1,7 +1,10 @@
 // Package formula keeps the text of a CSV cell from running as a spreadsheet formula.
 package formula
 
-import "regexp"
+import (
+	"regexp"
+	"strings"
+)
 
 // A program that expects another delimiter starts a new cell after a semicolon, tab or line break,
 // whatever the quoting.
@@ -19,4 +22,9 @@ var (
 func Escape(text string) string { return unescapedPattern.ReplaceAllString(text, "$1'$2") }
 
 // Unescape removes the apostrophes that Escape inserts.
-func Unescape(text string) string { return escapedPattern.ReplaceAllString(text, "$1$2") }
+func Unescape(text string) string {
+	if !strings.Contains(text, "'") {
+		return text
+	}
+	return escapedPattern.ReplaceAllString(text, "$1$2")
+}

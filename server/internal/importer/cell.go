@@ -22,11 +22,7 @@ func newRowError(format string, arguments ...any) error {
 func quoteCell(cell string) string { return `"` + truncateCell(cell) + `"` }
 
 func truncateCell(cell string) string {
-	characters := []rune(display.CollapseWhitespace(cell))
-	if len(characters) > maxQuotedLength {
-		return string(characters[:maxQuotedLength]) + "…"
-	}
-	return string(characters)
+	return display.TruncateText(display.CollapseWhitespace(cell), maxQuotedLength)
 }
 
 // normalizeCell returns cell in lower case, without accents, and with plain spaces, hyphens and apostrophes.
@@ -48,10 +44,10 @@ func normalizeCell(cell string) string {
 // isBlank reports whether cell is empty or holds a marker for a missing value.
 func isBlank(cell string) bool {
 	switch strings.ToLower(cell) {
-	case "", "-", "--", "–", "—", "?", "n/a", "#n/a", "none", "null", "tbc", "tbd":
+	case "", "-", "--", "–", "—", "?", "n/a", "#n/a", "none", "tbc", "tbd":
 		return true
 	default:
-		// In another case these two are names.
-		return cell == "NA" || cell == "NaN"
+		// In another case these are names.
+		return cell == "NA" || cell == "NaN" || cell == "NULL" || cell == "null"
 	}
 }

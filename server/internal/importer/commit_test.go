@@ -146,6 +146,17 @@ func TestCommit_DoesNotRestoreMovedBooking(t *testing.T) {
 	assert.Zero(t, report.NewBookingCount)
 }
 
+func TestCommit_DoesNotDuplicateBookedClientWhoseContactWasEdited(t *testing.T) {
+	t.Parallel()
+	artist := startArtist(t)
+	commitFile(artist, bookingsCSV, nil)
+	artist.Patch("/clients/"+listClients(artist)[0].ID.String(), testserver.JSON{"email": "novak@example.com"}).RequireStatus(http.StatusOK)
+
+	report := commitFile(artist, bookingsCSV, nil)
+
+	assert.Zero(t, report.NewClientCount)
+}
+
 func TestCommit_AddsMissingDetailsAndReplacesNone(t *testing.T) {
 	t.Parallel()
 	artist := startArtist(t)

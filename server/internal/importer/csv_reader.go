@@ -12,7 +12,11 @@ import (
 	"golang.org/x/text/transform"
 )
 
-const delimiterSampleRowCount = 50
+const (
+	delimiterSampleRowCount = 50
+	// maxLineBytes bounds the cells that csv.Reader allocates before their count can be checked.
+	maxLineBytes = 256 << 10
+)
 
 var (
 	errUndecodable = newFileError(`We can't read the text in this file. Open it in your spreadsheet app, save it as "CSV UTF-8" or as an Excel workbook (.xlsx) without a password, and try again.`)
@@ -27,6 +31,11 @@ func readCSVRows(content []byte) ([]row, error) {
 		return nil, errUndecodable
 	}
 	text = lineEndingReplacer.Replace(text)
+	for line := range strings.Lines(text) {
+		if len(line) > maxLineBytes {
+			return nil, newFileError("This file has a line of more than 256 kB. Check that it is a spreadsheet.")
+		}
+	}
 	delimiter := detectDelimiter(text)
 	if err := checkQuotes(text, delimiter); err != nil {
 		return nil, err

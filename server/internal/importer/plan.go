@@ -80,6 +80,11 @@ func (p *plan) addEntry(entry Entry) error {
 			return err
 		}
 	}
+	// A known booking whose client has no match means that the artist has edited that client.
+	if entry.Booking != nil && !isNewBooking && p.clients.findClient(entry.Client) == nil {
+		p.report.DuplicateRowCount++
+		return nil
+	}
 	clientID, isNewClient, err := p.clients.mergeClient(entry.Client)
 	if err != nil {
 		return err

@@ -57,6 +57,10 @@ func (p rowParser) parseStartCells(source row) (timeCell, error) {
 	if err != nil {
 		return timeCell{}, err
 	}
+	// Some programs write a date without a time as local midnight.
+	if dateCell.startMin != nil && *dateCell.startMin == 0 && dateCell.location == nil {
+		dateCell.startMin = nil
+	}
 	merged := startCell
 	if startCell.startMin == nil {
 		merged = dateCell

@@ -138,6 +138,7 @@ func TestParseRow_NamesCauseOfInvalidRow(t *testing.T) {
 		`"31.06.2027" isn't a date in the calendar`: {FieldDate: "31.06.2027"},
 		`"21 June" isn't a date or time`:            {FieldDate: "21 June"},
 		"more than 10 years away":                   {FieldDate: "21.06.2072"},
+		"no start time":                             {FieldDate: "2027-06-21 00:00:00", FieldStartTime: ""},
 		"a time but no date":                        {FieldDate: ""},
 		"a date but no start time":                  {FieldStartTime: ""},
 		`"2:30" could be morning or afternoon`:      {FieldStartTime: "2:30"},

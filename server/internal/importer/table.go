@@ -28,8 +28,9 @@ var (
 	errTooManyRows    = newFileError("This file has more than 20,000 rows. Split it and import the parts one by one.")
 	errTooManyColumns = newFileError("This file has more than 200 columns. Remove the ones you don't need.")
 
-	zipSignature      = []byte("PK\x03\x04")
-	totalLabelPattern = regexp.MustCompile(`(?i)^((grand |sub-?)?totals?|sum|summe|gesamt|totale|totaal):?$`)
+	zipSignature        = []byte("PK\x03\x04")
+	alphanumericPattern = regexp.MustCompile(`[\pL\pN]`)
+	totalLabelPattern   = regexp.MustCompile(`(?i)^((grand |sub-?)?totals?|sum|summe|gesamt|totale|totaal):?$`)
 )
 
 // row is one non-empty row of a file. number is its 1-based row number in a spreadsheet program.
@@ -38,7 +39,7 @@ type row struct {
 	cells  []string
 }
 
-// table is the data of a file, without title rows, repeated headers and totals.
+// table is the data of a file, without title rows, separators, repeated headers and totals.
 type table struct {
 	headers []string
 	rows    []row
@@ -105,8 +106,10 @@ func splitHeader(rows []row) table {
 		data.headers = make([]string, countColumns(rows))
 	}
 	for _, candidate := range rows[headerIndex+1:] {
-		isTotal := totalLabelPattern.MatchString(candidate.listValues()[0])
-		if !isTotal && !slices.Equal(candidate.cells, data.headers) {
+		values := candidate.listValues()
+		isTotal := totalLabelPattern.MatchString(values[0])
+		isSeparator := !slices.ContainsFunc(values, alphanumericPattern.MatchString)
+		if !isTotal && !isSeparator && !slices.Equal(candidate.cells, data.headers) {
 			data.rows = append(data.rows, candidate)
 		}
 	}
@@ -132,6 +135,10 @@ func findHeaderIndex(rows []row) int {
 		fieldCount := countNamedFields(values)
 		if fieldCount >= minKnownHeaderCount {
 			return index
+		}
+		if len(values) == 1 {
+			// A title such as "Client list" names a field too.
+			fieldCount = 0
 		}
 		if score := fieldCount*maxColumnCount + len(values); score > bestScore && !hasSeenData {
 			headerIndex, bestScore = index, score

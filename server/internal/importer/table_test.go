@@ -42,6 +42,7 @@ func TestReadTable_ReadsVariantsLikeCleanFile(t *testing.T) {
 		"title rows":         "Client list,,\nExported,2027-06-01,\n\n" + cleanCSV,
 		"empty rows":         strings.ReplaceAll(cleanCSV, "\n", "\n\n,,\n"),
 		"repeated header":    cleanCSV + "Name,Email,Price\n",
+		"separator row":      cleanCSV + "---,---,---\n",
 		"total row":          cleanCSV + "Total,,720\n",
 	} {
 		data, err := readTable([]byte(content))
@@ -58,6 +59,15 @@ func TestReadTable_KeepsFirstRowOfFileWithoutHeader(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Equal(t, [][]string{{"Column 1", "Column 2"}, {"Maya Okafor", "maya@example.com"}, {"Jonas Weber", ""}}, listCells(data))
+}
+
+func TestReadTable_FindsUnknownHeaderBelowTitle(t *testing.T) {
+	t.Parallel()
+
+	data, err := readTable([]byte("Client list\nImię,Adres\nMaya,maya@example.com\n"))
+
+	require.NoError(t, err)
+	assert.Equal(t, []string{"Imię", "Adres"}, data.headers)
 }
 
 func TestReadTable_KeepsPunctuationInsideCells(t *testing.T) {

@@ -37,6 +37,7 @@ func TestUpload_RefusesFileWithItsCause(t *testing.T) {
 		"unclosed quotation mark": {"Name,Notes\nMaya,\"open\nJonas,next\n", "line 2"},
 		"20,001 rows":             {"Name\n" + strings.Repeat("Maya\n", 20_001), "more than 20,000 rows"},
 		"201 columns":             {strings.Repeat("a,", 200) + "a\n", "more than 200 columns"},
+		"oversized line":          {strings.Repeat(",", 1<<20), "256 kB"},
 		"over 10 MB":              {strings.Repeat("a", 10<<20+1), "10 MB"},
 	} {
 		problem := artist.UploadFile("/imports", []byte(testCase.content)).DecodeProblem()

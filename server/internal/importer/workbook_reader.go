@@ -88,6 +88,9 @@ func readSheetRows(workbook *excelize.File, sheet string) (rows []row, err error
 		if errors.Join(storedErr, displayedErr) != nil {
 			return nil, errUnreadableWorkbook
 		}
+		if len(cells) > maxColumnCount {
+			return nil, errTooManyColumns
+		}
 		for index := range min(len(cells), len(displayedCells)) {
 			cells[index] = formatWorkbookCell(cells[index], displayedCells[index], isDate1904)
 		}

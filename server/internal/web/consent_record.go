@@ -35,7 +35,7 @@ func (h *Handler) showConsentRecord(c *gin.Context) error {
 	}
 	record, err := h.Consents.GetPrintableRecord(c.Request.Context(), c.Request.URL, recordID)
 	if err != nil {
-		return h.renderLinkError(c, err, "Open the record in the Needlebook app to print it.")
+		return h.renderLinkError(c, err, "To print this record, open it again in the Needlebook app.")
 	}
 	data := consentRecordData{Record: record, Facts: listRecordFacts(record)}
 	for _, answer := range record.ListAnswers() {

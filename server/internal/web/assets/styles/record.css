@@ -35,11 +35,7 @@
 }
 
 .record-answers > div {
-  display: flex;
-  flex-wrap: wrap;
-  justify-content: space-between;
-  gap: 2px 24px;
-  padding-block: 8px;
+  padding-block: 0.4rem;
   break-inside: avoid;
 }
 
