@@ -35,10 +35,10 @@ type contactFields struct {
 }
 
 type whatsappFields struct {
-	IsSelected    bool
-	ArtistName    string
-	RegionOptions template.HTML
-	Number        field
+	IsSelected bool
+	ArtistName string
+	RegionCode string
+	Number     field
 }
 
 // renderRegionOptions runs once, because a template loop over 245 options costs more than the
@@ -67,10 +67,10 @@ func (h *Handler) buildContactFields(owner model.Artist, posted postedForm) cont
 		// The ISO 4217 code of a national currency starts with its region. EUR selects none.
 		regionCode := cmp.Or(posted.Values.Get(phoneRegionField), owner.Currency[:2])
 		fields.Whatsapp = &whatsappFields{
-			IsSelected:    fields.Channel.Value == string(model.ChannelWhatsapp),
-			ArtistName:    owner.DisplayName,
-			RegionOptions: selectRegionOption(regionCode),
-			Number:        posted.fillField(field{Name: whatsappNumberField, Label: "WhatsApp number", InputType: "tel", Autocomplete: "tel"}),
+			IsSelected: fields.Channel.Value == string(model.ChannelWhatsapp),
+			ArtistName: owner.DisplayName,
+			RegionCode: regionCode,
+			Number:     posted.fillField(field{Name: whatsappNumberField, Label: "WhatsApp number", InputType: "tel", Autocomplete: "tel"}),
 		}
 	}
 	return fields

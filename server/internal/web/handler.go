@@ -10,6 +10,7 @@ import (
 
 	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
+	lru "github.com/hashicorp/golang-lru/v2"
 	"gorm.io/gorm"
 
 	"needlebook/server/internal/clock"
@@ -33,6 +34,7 @@ type Handler struct {
 
 	postLimiter     *ratelimit.Limiter
 	assets          *assetSet
+	renderCache     *lru.Cache[pageHash, []byte]
 	templatesByName map[string]*template.Template
 }
 
@@ -49,6 +51,9 @@ type routes struct {
 func (h *Handler) RegisterRoutes(router *gin.Engine) error {
 	h.postLimiter = ratelimit.New(h.PostsPerMinute, time.Minute, h.Clock)
 	var err error
+	if h.renderCache, err = lru.New[pageHash, []byte](renderCacheSize); err != nil {
+		return fmt.Errorf("create render cache: %w", err)
+	}
 	if h.assets, err = loadAssets(); err != nil {
 		return fmt.Errorf("load page assets: %w", err)
 	}
@@ -60,8 +65,6 @@ func (h *Handler) RegisterRoutes(router *gin.Engine) error {
 	group := router.Group("", gzip.Gzip(gzip.BestSpeed), middleware.RecoverPanic(h.renderError))
 	r := routes{group: group, renderError: h.renderError}
 	h.registerSiteRoutes(r)
-	h.registerProfileRoutes(r)
-	h.registerRequestFormRoutes(r)
 	h.registerWaitlistRoutes(r)
 	h.registerOfferRoutes(r)
 	h.registerClientBookingRoutes(r)
@@ -70,8 +73,12 @@ func (h *Handler) RegisterRoutes(router *gin.Engine) error {
 	h.registerErasureRoutes(r)
 	h.registerConsentRoutes(r)
 	h.registerHealedPhotoRoutes(r)
-	// An export streams a ZIP, which gzip cannot shrink.
-	h.registerExportRoutes(routes{group: router, renderError: h.renderError})
+
+	// These answer with cached gzip bodies and ZIP files.
+	precompressed := routes{group: router.Group("", middleware.RecoverPanic(h.renderError)), renderError: h.renderError}
+	h.registerProfileRoutes(precompressed)
+	h.registerRequestFormRoutes(precompressed)
+	h.registerExportRoutes(precompressed)
 	router.NoRoute(h.renderNotFound)
 	return nil
 }

@@ -75,15 +75,19 @@ func (h *Handler) renderNotAccepting(c *gin.Context, owner model.Artist) error {
 }
 
 func (h *Handler) showProfile(c *gin.Context, owner model.Artist) error {
-	return h.renderProfile(c, http.StatusOK, owner, postedForm{})
-}
-
-// renderProfile fills the waitlist form from posted.
-func (h *Handler) renderProfile(c *gin.Context, status int, owner model.Artist, posted postedForm) error {
-	isIntakeOpen := artist.IsIntakeOpen(owner, h.Clock.Now())
-	data, err := h.loadProfileData(c.Request.Context(), owner, isIntakeOpen)
+	content, err := h.loadProfilePage(c.Request.Context(), owner, postedForm{})
 	if err != nil {
 		return err
+	}
+	return h.renderCachedPage(c, http.StatusOK, content)
+}
+
+// loadProfilePage fills the waitlist form from posted.
+func (h *Handler) loadProfilePage(ctx context.Context, owner model.Artist, posted postedForm) (page, error) {
+	isIntakeOpen := artist.IsIntakeOpen(owner, h.Clock.Now())
+	data, err := h.loadProfileData(ctx, owner, isIntakeOpen)
+	if err != nil {
+		return page{}, err
 	}
 	if !isIntakeOpen {
 		data.Waitlist = h.buildWaitlistForm(owner, posted)
@@ -96,7 +100,7 @@ func (h *Handler) renderProfile(c *gin.Context, status int, owner model.Artist, 
 	if owner.City != "" {
 		title += " in " + owner.City
 	}
-	return h.renderPage(c, status, page{Template: "profile", Title: title, Artist: h.buildArtistView(owner), Preview: preview, Data: data})
+	return page{Template: "profile", Title: title, Artist: h.buildArtistView(owner), Preview: preview, Data: data}, nil
 }
 
 func (h *Handler) loadProfileData(ctx context.Context, owner model.Artist, isIntakeOpen bool) (profileData, error) {

@@ -55,23 +55,34 @@ type noticeAction struct {
 }
 
 func (h *Handler) renderPage(c *gin.Context, status int, content page) error {
+	body, err := h.executeTemplate(content)
+	if err != nil {
+		return err
+	}
+	h.writePage(c, status, content, body)
+	return nil
+}
+
+func (h *Handler) executeTemplate(content page) ([]byte, error) {
 	pageTemplate, ok := h.templatesByName[content.Template]
 	if !ok {
-		return fmt.Errorf("template %q is not in templates/pages", content.Template)
+		return nil, fmt.Errorf("template %q is not in templates/pages", content.Template)
 	}
 	body := bytes.NewBuffer(make([]byte, 0, pageBufferBytes))
 	if err := pageTemplate.Execute(body, content); err != nil {
-		return fmt.Errorf("render template %q: %w", content.Template, err)
+		return nil, fmt.Errorf("render template %q: %w", content.Template, err)
 	}
+	return body.Bytes(), nil
+}
 
+func (h *Handler) writePage(c *gin.Context, status int, content page, body []byte) {
 	c.Header("Content-Security-Policy", h.assets.securityPolicy)
 	if content.Preview == nil {
 		markPrivate(c)
 	} else {
 		c.Header("Cache-Control", "private, no-cache")
 	}
-	c.Data(status, "text/html; charset=utf-8", body.Bytes())
-	return nil
+	c.Data(status, "text/html; charset=utf-8", body)
 }
 
 func (h *Handler) renderNotice(c *gin.Context, status int, content notice) error {

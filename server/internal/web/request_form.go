@@ -58,7 +58,7 @@ func (h *Handler) showRequestForm(c *gin.Context, owner model.Artist) error {
 	if opened.flashDesign, err = h.loadRequestableDesign(c.Request.Context(), owner.ID, c.Query(flashDesignField)); err != nil {
 		status = posted.recordRefusal(c, err)
 	}
-	return h.renderRequestForm(c, status, opened, posted)
+	return h.renderCachedPage(c, status, h.buildRequestFormPage(opened, posted))
 }
 
 // loadRequestForm returns the form that the hidden fields of posted name. Without them, it is the
@@ -88,14 +88,17 @@ func (h *Handler) loadFormVersion(ctx context.Context, artistID uuid.UUID, rawID
 	return version, err
 }
 
-func (h *Handler) renderRequestForm(c *gin.Context, status int, opened requestForm, posted postedForm) error {
+// buildRequestFormPage gives the forms opened in one second the same submission ID, so that they
+// share one cached rendering. deriveRowID tells their posts apart by the answers.
+func (h *Handler) buildRequestFormPage(opened requestForm, posted postedForm) page {
+	openedUnix := strconv.FormatInt(opened.openedAt.Unix(), 10)
 	owner, questions := opened.owner, opened.version.Questions
 	data := requestFormData{
 		Path:           buildRequestFormPath(owner),
 		Alert:          posted.summarizeErrors(),
-		SubmissionID:   uuid.NewString(),
+		SubmissionID:   openedUnix,
 		FormVersionID:  opened.version.ID,
-		SignedOpenedAt: h.signValue(openedAtPurpose+owner.ID.String(), strconv.FormatInt(opened.openedAt.Unix(), 10)),
+		SignedOpenedAt: h.signValue(openedAtPurpose+owner.ID.String(), openedUnix),
 		Contact:        h.buildContactFields(owner, posted),
 	}
 	if opened.flashDesign != nil {
@@ -103,11 +106,11 @@ func (h *Handler) renderRequestForm(c *gin.Context, status int, opened requestFo
 		questions = slices.DeleteFunc(slices.Clone(questions), booking.IsAnsweredByFlashDesign)
 	}
 	data.Questions = h.buildQuestionFields(owner, questions, posted)
-	return h.renderPage(c, status, page{
+	return page{
 		Template: "request_form",
 		Title:    "Request a tattoo",
 		Artist:   h.buildArtistView(owner),
 		Preview:  h.buildLinkPreview(owner, "/book"),
 		Data:     data,
-	})
+	}
 }

@@ -31,7 +31,7 @@ func (h *Handler) submitRequest(c *gin.Context, owner model.Artist) error {
 	}
 	if err != nil {
 		status := posted.recordRefusal(c, err)
-		return h.renderRequestForm(c, status, opened, posted)
+		return h.renderPage(c, status, h.buildRequestFormPage(opened, posted))
 	}
 	return redirectAfterPost(c, "/"+owner.Handle+"/thanks")
 }

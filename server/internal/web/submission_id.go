@@ -6,7 +6,7 @@ import (
 	"needlebook/server/internal/database"
 )
 
-// submissionIDField is the hidden field that holds a random value for each rendered form.
+// submissionIDField is the hidden field that tells one opening of a form from the next.
 const submissionIDField = "submissionId"
 
 // deriveRowID returns the ID of the row that the post creates under parentID. Repeating a post

@@ -12,9 +12,10 @@ import (
 func parseTemplates(assets *assetSet) (map[string]*template.Template, error) {
 	assetTags := buildAssetTags(assets)
 	layout, err := template.New("layout.gohtml").Funcs(template.FuncMap{
-		"icon":       assets.getIcon,
-		"splitLinks": splitLinks,
-		"assetTags":  func() template.HTML { return assetTags },
+		"icon":               assets.getIcon,
+		"selectRegionOption": selectRegionOption,
+		"splitLinks":         splitLinks,
+		"assetTags":          func() template.HTML { return assetTags },
 	}).ParseFS(embeddedFiles, "templates/layout.gohtml", "templates/partials/*.gohtml")
 	if err != nil {
 		return nil, err

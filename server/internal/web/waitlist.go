@@ -57,11 +57,15 @@ func (h *Handler) joinWaitlist(c *gin.Context, owner model.Artist) error {
 	} else {
 		err = h.newRateLimitError()
 	}
-	if err != nil {
-		status := posted.recordRefusal(c, err)
-		return h.renderProfile(c, status, owner, posted)
+	if err == nil {
+		return redirectAfterPost(c, buildWaitlistPath(owner))
 	}
-	return redirectAfterPost(c, buildWaitlistPath(owner))
+	status := posted.recordRefusal(c, err)
+	content, err := h.loadProfilePage(c.Request.Context(), owner, posted)
+	if err != nil {
+		return err
+	}
+	return h.renderPage(c, status, content)
 }
 
 func (h *Handler) showWaitlistJoined(c *gin.Context, owner model.Artist) error {

@@ -40,7 +40,7 @@ textarea.input {
   font-size: 0.8125rem;
 }
 
-.field:has(> .field-error) :is(.input, .chip, .photo-add) {
+.field:has(> .field-error) :is(.input, .photo-add) {
   border-color: var(--danger);
 }
 

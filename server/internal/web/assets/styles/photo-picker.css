@@ -48,6 +48,15 @@
   color: var(--gold);
 }
 
+::file-selector-button {
+  margin-right: 8px;
+  padding: 0;
+  border: 0;
+  background: none;
+  font: inherit;
+  font-weight: 600;
+}
+
 .photo-add:has(:focus-visible) {
   outline: 2px solid var(--gold);
 }

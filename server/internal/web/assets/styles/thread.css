@@ -51,6 +51,7 @@
 }
 
 .composer .icon-button {
+  margin-left: auto;
   background: var(--gold);
   color: #000;
 }
