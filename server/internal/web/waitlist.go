@@ -19,11 +19,10 @@ var unsubscribedWaitlistNotice = notice{
 
 type waitlistForm struct {
 	Path string
-	// OpeningDate and OpeningTime are empty unless an opening is scheduled.
-	OpeningDate string
-	OpeningTime string
-	Alert       string
-	Email       field
+	// OpensAt is empty unless an opening is scheduled.
+	OpensAt string
+	Alert   string
+	Email   field
 }
 
 func (h *Handler) registerWaitlistRoutes(r routes) {
@@ -40,9 +39,7 @@ func buildWaitlistPath(owner model.Artist) string { return "/" + owner.Handle + 
 func (h *Handler) buildWaitlistForm(owner model.Artist, posted postedForm) *waitlistForm {
 	content := &waitlistForm{Path: buildWaitlistPath(owner), Alert: posted.Error, Email: buildEmailField(posted)}
 	if opensAt := owner.IntakeOpensAt; opensAt != nil && opensAt.After(h.Clock.Now()) {
-		formatter := newTimeFormatter(owner)
-		content.OpeningDate = formatter.FormatLongDate(*opensAt)
-		content.OpeningTime = formatter.FormatTime(*opensAt) + ", " + formatter.FormatZone()
+		content.OpensAt = newTimeFormatter(owner).FormatDateTime(*opensAt)
 	}
 	return content
 }

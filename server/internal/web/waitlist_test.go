@@ -38,7 +38,7 @@ func TestClosedProfile_KeepsWorkAndSaysWhenItOpens(t *testing.T) {
 
 	actual := f.openPage("/ink-lab")
 
-	assert.Contains(t, actual.getText("form"), "Books open Monday 14 June Requests start at 11:00, Berlin time.")
+	assert.Contains(t, actual.getText("form"), "They open on Monday 14 June at 11:00 (Berlin time).")
 	assert.Equal(t, "Fern", actual.getText(".flash h3"))
 	assert.Empty(t, actual.getLinkTarget("Request"))
 }

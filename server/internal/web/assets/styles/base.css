@@ -51,7 +51,8 @@ body {
   background: var(--screen);
   color: var(--text);
   font-family:
-    -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Inter, Arial, sans-serif;
+    -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Inter, Arial,
+    sans-serif;
   font-size: 0.9375rem;
   line-height: 1.4;
   overflow-wrap: anywhere;
@@ -142,6 +143,11 @@ summary::-webkit-details-marker {
   stroke-width: 1.8;
   stroke-linecap: round;
   stroke-linejoin: round;
+}
+
+.lead,
+small {
+  text-wrap: pretty;
 }
 
 .lead {

@@ -12,6 +12,10 @@
   margin-bottom: 8px;
 }
 
+.identity h1.is-long {
+  font-size: clamp(1.5rem, 7vw, 2.25rem);
+}
+
 .tags {
   display: flex;
   flex-wrap: wrap;
@@ -119,6 +123,14 @@
 
   .profile .intro {
     gap: 16px;
+  }
+
+  .intro.is-long {
+    position: static;
+  }
+
+  .intro.is-long .bio {
+    order: 1;
   }
 
   .profile .content {
