@@ -21,6 +21,8 @@ const (
 	maxMessageBytes = 25 << 20
 	maxHeaderBytes  = 256 << 10
 	maxPartCount    = 200
+	// maxTextBytes bounds the work of finding quoted history. It far exceeds what a thread stores.
+	maxTextBytes = 512 << 10
 )
 
 // ErrMalformed means that a mail can never be parsed.
@@ -89,11 +91,11 @@ func listAddresses(message *enmime.Envelope, headerNames ...string) []string {
 
 // readContent sets the body, images and labels of parsed, leaving out what message only quotes.
 func readContent(message *enmime.Envelope, parsed *inbound.Email) error {
-	replyHTML, err := stripQuotedHTML(message.HTML)
+	text, html := message.Text[:min(len(message.Text), maxTextBytes)], message.HTML[:min(len(message.HTML), maxTextBytes)]
+	replyHTML, err := stripQuotedHTML(html)
 	if err != nil {
 		return err
 	}
-	text := message.Text
 	if strings.TrimSpace(text) == "" {
 		if text, err = html2text.FromString(replyHTML); err != nil {
 			return err
@@ -104,7 +106,7 @@ func readContent(message *enmime.Envelope, parsed *inbound.Email) error {
 	fileParts := slices.Concat(message.Inlines, message.Attachments, message.OtherParts)
 	for index, part := range fileParts {
 		reference := "cid:" + part.ContentID
-		isQuoted := part.ContentID != "" && strings.Contains(message.HTML, reference) && !strings.Contains(replyHTML, reference)
+		isQuoted := part.ContentID != "" && strings.Contains(html, reference) && !strings.Contains(replyHTML, reference)
 		// enmime can put one part in two of its lists.
 		if isQuoted || slices.Index(fileParts, part) < index {
 			continue

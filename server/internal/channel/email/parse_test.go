@@ -101,6 +101,13 @@ func TestParseMessage_ReducesOversizedMailToLabel(t *testing.T) {
 	assert.Empty(t, parsed.Images)
 }
 
+func TestParseMessage_LimitsTextSize(t *testing.T) {
+	t.Parallel()
+	parsed := parseReply(t, textPart+strings.Repeat("a", 1<<20))
+
+	assert.Len(t, parsed.Body, 512<<10)
+}
+
 func TestParseMessage_DetectsAutomaticMail(t *testing.T) {
 	t.Parallel()
 	calendarResponse := encodeMultipart("alternative", textPart+"Accepted",
