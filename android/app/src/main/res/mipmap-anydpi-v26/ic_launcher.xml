@@ -1,0 +1,5 @@
+<adaptive-icon xmlns:android="http://schemas.android.com/apk/res/android">
+  <background android:drawable="@color/screen"/>
+  <foreground android:drawable="@drawable/ic_logo"/>
+  <monochrome android:drawable="@drawable/ic_logo"/>
+</adaptive-icon>
