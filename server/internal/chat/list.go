@@ -39,25 +39,34 @@ type Preview struct {
 func (s *Service) ListChats(
 	ctx context.Context, artistID uuid.UUID, search string, page database.PageRequest,
 ) (database.Page[Summary], error) {
-	query := s.DB.WithContext(ctx).Table("chats").
-		Select(`chats.request_id, clients.name AS client_name, clients.preferred_channel,
-			requests.status, requests.cover_image_id, requests.has_unread_messages,
-			messages.sequence, left(messages.body, 200) AS body, messages.direction, messages.kind, messages.state,
-			messages.image_id IS NOT NULL AS has_image, messages.created_at`).
-		Joins("JOIN booking_requests requests ON requests.id = chats.request_id").
-		Joins("JOIN clients ON clients.id = requests.client_id AND clients.artist_id = chats.artist_id").
-		Joins("JOIN messages ON messages.request_id = chats.request_id AND messages.sequence = chats.last_message_sequence").
-		Where("chats.artist_id = ?", artistID).
-		Scopes(client.MatchName(search))
+	db := s.DB.WithContext(ctx)
+	// The page is cut before the joins, so that they read only its rows.
+	pageRows := db.Table("chats").Where("artist_id = ?", artistID).Order("last_message_sequence DESC").Limit(page.Limit + 1)
+	if search != "" {
+		pageRows = pageRows.Where("request_id IN (?)", db.Table("clients").Select("requests.id").
+			Joins("JOIN booking_requests requests ON requests.client_id = clients.id").
+			Where("clients.artist_id = ?", artistID).Scopes(client.MatchName(search)))
+	}
 	if page.Cursor != "" {
 		sequence, err := database.DecodeCursor[int64](page.Cursor)
 		if err != nil {
 			return database.Page[Summary]{}, err
 		}
-		query = query.Where("chats.last_message_sequence < ?", sequence)
+		pageRows = pageRows.Where("last_message_sequence < ?", sequence)
 	}
+
 	var summaries []Summary
-	if err := query.Order("chats.last_message_sequence DESC").Limit(page.Limit + 1).Find(&summaries).Error; err != nil {
+	err := db.Raw(`
+		SELECT chats.request_id, clients.name AS client_name, clients.preferred_channel,
+			requests.status, requests.cover_image_id, requests.has_unread_messages,
+			messages.sequence, left(messages.body, 200) AS body, messages.direction, messages.kind, messages.state,
+			messages.image_id IS NOT NULL AS has_image, messages.created_at
+		FROM (?) chats
+		JOIN booking_requests requests ON requests.id = chats.request_id
+		JOIN clients ON clients.id = requests.client_id
+		JOIN messages ON messages.request_id = chats.request_id AND messages.sequence = chats.last_message_sequence
+		ORDER BY chats.last_message_sequence DESC`, pageRows).Scan(&summaries).Error
+	if err != nil {
 		return database.Page[Summary]{}, fmt.Errorf("list chats of artist %s: %w", artistID, err)
 	}
 	return database.NewPage(summaries, page.Limit, func(summary Summary) int64 { return summary.LastMessage.Sequence })
