@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"needlebook/server/internal/database"
+	"needlebook/server/internal/display"
 	"needlebook/server/internal/model"
 	"needlebook/server/internal/realtime"
 )
@@ -44,7 +45,7 @@ func (s *Service) Notify(tx *gorm.DB, input Input) error {
 		RequestID:  input.RequestID,
 		Kind:       input.Kind,
 		Title:      input.Title,
-		Body:       truncateBody(input.Body),
+		Body:       display.TruncateText(strings.Join(strings.Fields(input.Body), " "), maxBodyLength),
 		EmailDueAt: new(now.Add(emailDelay)),
 		CreatedAt:  now,
 	}).Error
@@ -71,13 +72,4 @@ func resolveGroupID(tx *gorm.DB, input Input, now time.Time) (uuid.UUID, error) 
 		return previous.GroupID, nil
 	}
 	return uuid.NewSHA1(input.ArtistID, []byte(previous.ID.String()+now.Format(time.DateOnly))), nil
-}
-
-// truncateBody returns body on one line of at most maxBodyLength characters.
-func truncateBody(body string) string {
-	characters := []rune(strings.Join(strings.Fields(body), " "))
-	if len(characters) <= maxBodyLength {
-		return string(characters)
-	}
-	return string(characters[:maxBodyLength-1]) + "…"
 }
