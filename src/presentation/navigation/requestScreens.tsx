@@ -1,3 +1,4 @@
+import { PhotoViewerScreen } from '../screens/requests/PhotoViewerScreen';
 import { Stack } from './routes';
 
 export type RequestRoutes = {
@@ -7,4 +8,12 @@ export type RequestRoutes = {
   PhotoViewer: { urls: string[]; initialIndex: number };
 };
 
-export const requestScreens = <Stack.Group>{null}</Stack.Group>;
+export const requestScreens = (
+  <Stack.Group>
+    <Stack.Screen
+      name="PhotoViewer"
+      component={PhotoViewerScreen}
+      options={{ animation: 'fade', gestureEnabled: false }}
+    />
+  </Stack.Group>
+);
