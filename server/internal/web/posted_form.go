@@ -97,7 +97,8 @@ func (h *Handler) readParts(c *gin.Context, uploads uploadPolicy, posted *posted
 	remainingTextBytes, imageCount := int64(maxTextBytes), 0
 	for range maxPartCount {
 		part, err := reader.NextPart()
-		if err == io.EOF { //nolint:errorlint // A wrapped io.EOF means a truncated body.
+		// A wrapped io.EOF means a truncated body, so errors.Is does not apply.
+		if err == io.EOF {
 			return nil
 		}
 		if err != nil {
