@@ -62,7 +62,8 @@ func TestRouter_ReadsForwardedAddressOnlyFromTrustedProxy(t *testing.T) {
 func TestMetrics_ReportRequestsStatementsAndOutboxAge(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
-	server.GetPage("/sign-in/secret-token")
+	// Over a socket, the response can arrive before its duration is recorded.
+	server.Router.ServeHTTP(httptest.NewRecorder(), server.NewRequest(http.MethodGet, "/sign-in/secret-token", "", nil))
 
 	response := httptest.NewRecorder()
 	server.MetricsHandler.ServeHTTP(response, httptest.NewRequestWithContext(t.Context(), http.MethodGet, "/metrics", nil))
