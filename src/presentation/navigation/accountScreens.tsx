@@ -3,7 +3,10 @@ import { Stack } from './routes';
 
 export type AuthRoutes = { SignIn: undefined; Onboarding: undefined };
 
-export type AccountRoutes = { Settings: undefined };
+export type AccountRoutes = {
+  EmailVerification: undefined;
+  Settings: undefined;
+};
 
 export const signedOutScreens = (
   <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -1,1 +1,6 @@
-export const auth = {} as const;
+export const auth = {
+  verification: {
+    title: 'Verify your email',
+    reason: 'So that new requests can reach you',
+  },
+} as const;
