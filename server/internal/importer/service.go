@@ -38,7 +38,7 @@ type File struct {
 	Columns  []Column
 }
 
-// StoreFile checks that an upload can be read, and keeps it in place of the artist's previous one.
+// StoreFile parses an upload, and keeps its table in place of the artist's previous one.
 func (s *Service) StoreFile(ctx context.Context, artistID uuid.UUID, upload io.Reader) (File, error) {
 	content, err := io.ReadAll(http.MaxBytesReader(nil, io.NopCloser(upload), maxFileBytes))
 	if err != nil {
@@ -48,7 +48,10 @@ func (s *Service) StoreFile(ctx context.Context, artistID uuid.UUID, upload io.R
 	if err != nil {
 		return File{}, err
 	}
-	file := model.ImportFile{ID: database.NewID(), ArtistID: artistID, Content: content}
+	file := model.ImportFile{ID: database.NewID(), ArtistID: artistID}
+	if file.Content, err = encodeTable(data); err != nil {
+		return File{}, err
+	}
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := tx.Delete(&model.ImportFile{}, "artist_id = ?", artistID).Error; err != nil {
 			return err
@@ -92,5 +95,5 @@ func (s *Service) loadTable(ctx context.Context, artistID, fileID uuid.UUID) (ta
 	if err := s.DB.WithContext(ctx).Take(&file, "id = ? AND artist_id = ?", fileID, artistID).Error; err != nil {
 		return table{}, fmt.Errorf("load import file %s: %w", fileID, err)
 	}
-	return readTable(file.Content)
+	return decodeTable(file.Content)
 }

@@ -82,6 +82,8 @@ func readSheetRows(workbook *excelize.File, sheet string) (rows []row, err error
 	}()
 	isDate1904 := properties.Date1904 != nil && *properties.Date1904
 
+	// Cells can share one stored string, so their text can exceed the size of the workbook.
+	textBytes := 0
 	for rowNumber := 1; storedRows.Next() && displayedRows.Next(); rowNumber++ {
 		cells, storedErr := storedRows.Columns(excelize.Options{RawCellValue: true})
 		displayedCells, displayedErr := displayedRows.Columns()
@@ -93,6 +95,9 @@ func readSheetRows(workbook *excelize.File, sheet string) (rows []row, err error
 		}
 		for index := range min(len(cells), len(displayedCells)) {
 			cells[index] = formatWorkbookCell(cells[index], displayedCells[index], isDate1904)
+			if textBytes += len(cells[index]); textBytes > maxUnzippedBytes {
+				return nil, errUnreadableWorkbook
+			}
 		}
 		if rows, err = appendRow(rows, rowNumber, cells); err != nil {
 			return nil, err

@@ -6,7 +6,7 @@ import (
 	"github.com/google/uuid"
 )
 
-// ImportFile is an uploaded CSV or XLSX file, kept briefly for its preview and commit.
+// ImportFile is the parsed table of an upload, kept briefly for its preview and commit.
 type ImportFile struct {
 	ID        uuid.UUID
 	ArtistID  uuid.UUID
