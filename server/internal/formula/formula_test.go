@@ -16,7 +16,7 @@ func TestEscape_MarksEveryFormulaStart(t *testing.T) {
 		"+4915112345678": "'+4915112345678",
 		"-2+3":           "'-2+3",
 		"@SUM(A1)":       "'@SUM(A1)",
-		" \t=1":          " \t'=1",
+		"\t =1":          "\t '=1",
 		"＝1":             "'＝1",
 		"moth;=1":        "moth;'=1",
 		"moth\n=1":       "moth\n'=1",
