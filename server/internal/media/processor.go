@@ -20,7 +20,7 @@ const (
 )
 
 // Processor converts uploads to JPEG variants. The images that it holds at one time total at
-// most maxPixelCount, and it leaves one CPU to other requests.
+// most maxPixelCount, and number one fewer than the CPUs.
 type Processor struct {
 	pixelBudget *semaphore.Weighted
 	// minWeight limits the number of small images that are processed concurrently.
@@ -29,7 +29,7 @@ type Processor struct {
 
 // NewProcessor returns a processor sized for the CPUs of this process.
 func NewProcessor() *Processor {
-	// By default, imaging spreads each image over every CPU.
+	// By default, imaging spreads each resize over every CPU.
 	imaging.SetMaxProcs(1)
 	concurrency := int64(max(1, runtime.GOMAXPROCS(0)-1))
 	return &Processor{pixelBudget: semaphore.NewWeighted(maxPixelCount), minWeight: maxPixelCount / concurrency}

@@ -37,8 +37,8 @@ func (s *Service) Subscribe(ctx context.Context, owner model.Artist, rawEmail st
 	}
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		// The first subscription of an address has no row to lock.
-		if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", "waitlist:"+email).Error; err != nil {
-			return fmt.Errorf("lock waitlist address: %w", err)
+		if err := database.LockKey(tx, "waitlist:"+email); err != nil {
+			return err
 		}
 		var entries []model.WaitlistEntry
 		if err := tx.Find(&entries, "email = ? AND (artist_id = ? OR confirmed_at IS NULL)", email, owner.ID).Error; err != nil {
