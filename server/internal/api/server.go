@@ -16,7 +16,6 @@ const BasePath = "/api/v1"
 
 // Server implements contract.StrictServerInterface.
 type Server struct {
-	contract.StrictServerInterface
 	*service.Set
 }
 

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"slices"
 	"sync"
 	"time"
 
@@ -56,9 +57,9 @@ func (a *App) RunScheduler(ctx context.Context) {
 // delete images run before the sweeps that send and erase them.
 func (a *App) RunJobsOnce(ctx context.Context) error {
 	var errs []error
-	for index := len(a.jobs) - 1; index >= 0; index-- {
-		if err := a.jobs[index].run(ctx); err != nil {
-			errs = append(errs, fmt.Errorf("run job %s: %w", a.jobs[index].name, err))
+	for _, scheduled := range slices.Backward(a.jobs) {
+		if err := scheduled.run(ctx); err != nil {
+			errs = append(errs, fmt.Errorf("run job %s: %w", scheduled.name, err))
 		}
 	}
 	return errors.Join(errs...)

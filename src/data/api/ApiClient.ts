@@ -20,6 +20,8 @@ interface RequestParts {
   path?: Record<string, string>;
   query?: object;
   body?: object;
+  /** Replaces the default timeout, for an operation whose work grows with a file. */
+  timeoutMs?: number;
 }
 
 interface UploadForm {
@@ -41,7 +43,13 @@ export class ApiClient {
     const url = pathTemplate.replace(/{(\w+)}/g, (_, name: string) =>
       encodeURIComponent(input.path?.[name] ?? ''),
     );
-    const config = { method, url, params: input.query, data: input.body };
+    const config = {
+      method,
+      url,
+      params: input.query,
+      data: input.body,
+      timeout: input.timeoutMs,
+    };
     return url.startsWith(PUBLIC_PATH_PREFIX)
       ? this.transport.sendRequest(config)
       : this.sendAuthenticated(config);
