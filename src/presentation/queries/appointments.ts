@@ -1,0 +1,81 @@
+import {
+  queryOptions,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import type { ApiClient } from '../../data/api/ApiClient';
+import { getUpcomingRange, type TimeRange } from '../../domain/calendarRange';
+import type { Schema } from '../../domain/schema';
+import { useApi } from '../providers/dependencies';
+import { useWallClock } from '../providers/profile';
+import { useBookingInvalidation } from './bookingInvalidation';
+import { invalidateBookingQueries, queryKeys } from './queryKeys';
+
+export function getAppointmentsQueryOptions(api: ApiClient, range: TimeRange) {
+  return queryOptions({
+    queryKey: [...queryKeys.appointments, range],
+    queryFn: async () =>
+      (await api.request('get', '/appointments', { query: range })).items,
+  });
+}
+
+export function useAppointmentsQuery(range: TimeRange) {
+  return useQuery(getAppointmentsQueryOptions(useApi(), range));
+}
+
+export function useUpcomingAppointmentsQuery() {
+  return useAppointmentsQuery(getUpcomingRange(useWallClock()));
+}
+
+export function useCreateManualBookingMutation() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: Schema<'ManualBookingInput'>) =>
+      api.request('post', '/requests', { body }),
+    onSuccess(request) {
+      queryClient.setQueryData(queryKeys.request(request.id), request);
+      invalidateBookingQueries(queryClient, request.id);
+    },
+  });
+}
+
+export function useCreateAppointmentMutation(requestId: string) {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (body: Schema<'AppointmentInput'>) =>
+      api.request('post', '/requests/{id}/appointments', {
+        path: { id: requestId },
+        body,
+      }),
+    ...useBookingInvalidation(requestId),
+  });
+}
+
+export function useRescheduleAppointmentMutation({
+  id,
+  requestId,
+}: Schema<'Appointment'>) {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (body: Schema<'RescheduleInput'>) =>
+      api.request('patch', '/appointments/{id}', { path: { id }, body }),
+    ...useBookingInvalidation(requestId),
+  });
+}
+
+export function useChangeAppointmentStatusMutation({
+  id,
+  requestId,
+}: Schema<'Appointment'>) {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (body: Schema<'AppointmentStatusInput'>) =>
+      api.request('post', '/appointments/{id}/status-changes', {
+        path: { id },
+        body,
+      }),
+    ...useBookingInvalidation(requestId),
+  });
+}
