@@ -1,0 +1,26 @@
+import type { Schema } from '../../../domain/schema';
+import { Bubble } from '../chat/Bubble';
+import { AppText } from '../common/AppText';
+
+/** A template as the client reads it, with the filled placeholders in gold. */
+export function TemplatePreview({
+  segments,
+}: {
+  segments: Schema<'TemplateSegment'>[];
+}) {
+  return (
+    <Bubble direction="out">
+      <AppText variant="secondary" color="text">
+        {segments.map(({ text, isPlaceholder }, index) =>
+          isPlaceholder ? (
+            <AppText key={index} variant="label" color="gold">
+              {text}
+            </AppText>
+          ) : (
+            text
+          ),
+        )}
+      </AppText>
+    </Bubble>
+  );
+}

@@ -1,0 +1,66 @@
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import type { Schema } from '../../domain/schema';
+import { useApi } from '../providers/dependencies';
+import { invalidateBookingQueries, queryKeys } from './queryKeys';
+
+export function useAutomationsQuery() {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.automations,
+    queryFn: async () => (await api.request('get', '/automations', {})).items,
+  });
+}
+
+export function useUpdateAutomationMutation(kind: Schema<'AutomationKind'>) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    scope: { id: `automation.${kind}` },
+    mutationFn: (body: Schema<'AutomationInput'>) =>
+      api.request('put', '/automations/{kind}', { path: { kind }, body }),
+    onSuccess: saved => {
+      queryClient.setQueryData<Schema<'Automation'>[]>(
+        queryKeys.automations,
+        automations =>
+          automations?.map(automation =>
+            automation.kind === kind ? saved : automation,
+          ),
+      );
+      invalidateBookingQueries(queryClient);
+    },
+  });
+}
+
+export function useTemplatePreviewQuery(template: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...queryKeys.templatePreview, template],
+    queryFn: () =>
+      api.request('post', '/template-previews', { body: { template } }),
+    enabled: template !== '',
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+    meta: { persistence: 'never' },
+  });
+}
+
+export function useScheduledSendsQuery({
+  id,
+  requestId,
+}: Schema<'Appointment'>) {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...queryKeys.request(requestId), 'scheduledSends', id],
+    queryFn: async () =>
+      (
+        await api.request('get', '/appointments/{id}/scheduled-sends', {
+          path: { id },
+        })
+      ).items,
+  });
+}
