@@ -96,11 +96,16 @@ export class ApiClient {
         headers: { ...config.headers, Authorization: `Bearer ${token}` },
       });
 
+    const { generation } = this.session;
     const accessToken = await this.session.getAccessToken();
     try {
       return await sendWithToken(accessToken);
     } catch (error) {
-      if (!hasErrorCode(error, 'unauthenticated')) {
+      // A request of an ended session must not be repeated with the token of the next.
+      if (
+        !hasErrorCode(error, 'unauthenticated') ||
+        this.session.generation !== generation
+      ) {
         throw error;
       }
       this.session.discardAccessToken(accessToken);

@@ -13,6 +13,8 @@ export class SignedOutError extends Error {
 export class TokenSession {
   /** Called when the server refuses the refresh token. */
   onExpired?: () => void;
+  /** Increases whenever the tokens are removed. */
+  generation = 0;
 
   private accessToken: string | null = null;
   private pendingRefresh: Promise<string> | null = null;
@@ -93,6 +95,7 @@ export class TokenSession {
   }
 
   private async removeTokens(): Promise<void> {
+    this.generation += 1;
     this.accessToken = null;
     await this.tokenStorage.removeToken();
   }

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   ACCESSIBLE,
   getGenericPassword,
@@ -8,8 +9,14 @@ import type { TokenStorage } from '../../domain/device/TokenStorage';
 
 const service = 'app.needlebook.refreshToken';
 
+/** iOS keeps the keychain after an uninstall. It erases this AsyncStorage key. */
+const INSTALLATION_MARKER_KEY = 'hasSavedRefreshToken';
+
 export const keychainTokenStorage: TokenStorage = {
   async loadToken() {
+    if (!(await AsyncStorage.getItem(INSTALLATION_MARKER_KEY))) {
+      return null;
+    }
     const credentials = await getGenericPassword({ service });
     return credentials ? credentials.password : null;
   },
@@ -19,6 +26,7 @@ export const keychainTokenStorage: TokenStorage = {
       // Background fetch reads the token while the phone is locked.
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     });
+    await AsyncStorage.setItem(INSTALLATION_MARKER_KEY, 'true');
   },
   async removeToken() {
     await resetGenericPassword({ service });

@@ -46,9 +46,17 @@ function createQueryClient(): QueryClient {
 
 export function QueryProvider({ children }: PropsWithChildren) {
   const { appVersion } = useServices();
-  const [queryClient] = useState(createQueryClient);
+  const [queryClient, setQueryClient] = useState(createQueryClient);
 
-  useEffect(() => subscribeToSignOut(() => queryClient.clear()), [queryClient]);
+  // Each session has its own client, so that a late response cannot reach the cache of the next.
+  useEffect(
+    () =>
+      subscribeToSignOut(() => {
+        queryClient.clear();
+        setQueryClient(createQueryClient());
+      }),
+    [queryClient],
+  );
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', state =>
