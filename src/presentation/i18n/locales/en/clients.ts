@@ -1,1 +1,86 @@
-export const clients = {} as const;
+export const clients = {
+  search: 'Search by name',
+  add: 'Add client',
+  noContact: 'No contact details',
+  blocked: 'Blocked',
+  allergies: 'Allergies',
+  noShowCount_one: '{{count}} no-show',
+  noShowCount_other: '{{count}} no-shows',
+  empty: {
+    title: 'No clients yet',
+    message:
+      'Everyone who sends a request appears here. You can also bring in the clients you already have.',
+  },
+  picker: {
+    title: 'Choose a client',
+    emptyMessage: 'Close this and type their name to add your first.',
+  },
+  contact: {
+    name: 'Name',
+    email: 'Email',
+    whatsappNumber: 'WhatsApp number',
+    phoneNumber: 'Phone number',
+    numberHint: 'Start with the country code, such as +44.',
+    consent: 'Agreed to WhatsApp messages',
+    consentHint: 'Ask first. Nothing goes by WhatsApp without it.',
+    channel: 'Send messages by',
+    preferred: 'Messages go here',
+    noConsent: 'Hasn’t agreed to WhatsApp messages',
+    add: 'Add contact details',
+    addHint: 'So they get your messages and reminders',
+    copy: 'Copy {{contact}}',
+    copied: 'Copied',
+  },
+  editor: {
+    newTitle: 'New client',
+    editTitle: 'Edit contact',
+    added: '{{name}} added',
+    saved: 'Contact saved',
+  },
+  notes: {
+    title: 'Notes and allergies',
+    label: 'Private notes',
+    add: 'Add notes or allergies',
+    edit: 'Edit notes',
+    privacy: 'Only you can see these.',
+    placeholder: 'What to remember for next time',
+    allergiesPlaceholder: 'Latex, red ink…',
+    allergiesHint: 'Shown as a warning on each of their requests.',
+    saved: 'Notes saved',
+  },
+  detail: {
+    title: 'Client',
+    since: 'Client since',
+    requests: 'Requests',
+    noShows: 'No-shows',
+    contact: 'Contact',
+    history: 'History',
+    emptyHistory: 'No requests or bookings yet.',
+    newBooking: 'New booking',
+    optedOutTitle: 'Opted out of messages',
+    optedOutMessage:
+      'They replied STOP, so nothing is sent until they reply START.',
+    blockedMessage: 'They can’t send you new requests.',
+  },
+  submissionDenial: {
+    block: 'Block client',
+    unblock: 'Unblock client',
+    title: 'Block {{name}}?',
+    message:
+      'Your booking form will stop taking requests from their email address and number. Their bookings and chats stay, and they won’t get a message.',
+    blocked: '{{name}} blocked',
+    unblocked: '{{name}} unblocked',
+  },
+  deletion: {
+    action: 'Delete client',
+    title: 'Delete {{name}}?',
+    message_zero:
+      'Their contact details and your notes will be erased. This can’t be undone.',
+    message_one:
+      'Their request goes too, with its appointments, chat, photos and consent records. Payments stay in your totals without the name. They won’t be told, and this can’t be undone.',
+    message_other:
+      'Their {{count}} requests go too, with all appointments, chats, photos and consent records. Payments stay in your totals without the name. They won’t be told, and this can’t be undone.',
+    unblockWarning: 'They will also no longer be blocked.',
+    done: '{{name}} deleted',
+  },
+} as const;

@@ -1,1 +1,3 @@
-export const imports = {} as const;
+export const imports = {
+  exportStarted: 'Your export is downloading in the browser',
+} as const;
