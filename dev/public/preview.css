@@ -27,3 +27,8 @@ textarea {
 * {
   scrollbar-width: none;
 }
+
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -27,11 +27,27 @@ export const queryKeys = {
   request: (requestId: string) => ['request', requestId],
   requestCounts: ['requestCounts'],
   requestLists: ['requestLists'],
+  /** Lists that no change invalidates, so that they keep their order during triage. */
+  requestSnapshots: ['requestSnapshots'],
   slots: ['slots'],
   statusMessageTemplates: ['statusMessageTemplates'],
   studioSummary: ['studioSummary'],
   templatePreview: ['templatePreview'],
 } as const;
+
+/** The lists and totals that are derived from requests, appointments and payments. */
+export const bookingListKeys = [
+  queryKeys.appointments,
+  queryKeys.blocks,
+  queryKeys.chats,
+  queryKeys.clients,
+  queryKeys.deposits,
+  queryKeys.flashDesigns,
+  queryKeys.requestCounts,
+  queryKeys.requestLists,
+  queryKeys.slots,
+  queryKeys.studioSummary,
+];
 
 /**
  * Marks stale everything that a change to requests, appointments or payments can affect.
@@ -42,16 +58,7 @@ export function invalidateBookingQueries(
   requestId?: string,
 ): Promise<void> {
   [
-    queryKeys.appointments,
-    queryKeys.blocks,
-    queryKeys.chats,
-    queryKeys.clients,
-    queryKeys.deposits,
-    queryKeys.flashDesigns,
-    queryKeys.requestCounts,
-    queryKeys.requestLists,
-    queryKeys.slots,
-    queryKeys.studioSummary,
+    ...bookingListKeys,
     requestId ? queryKeys.messages(requestId) : ['messages'],
   ].forEach(queryKey => queryClient.invalidateQueries({ queryKey }));
   return queryClient.invalidateQueries({
