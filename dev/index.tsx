@@ -11,9 +11,10 @@ import {
 import { browserTokenStorage } from './browserTokenStorage';
 import { FakePushGateway } from './FakePushGateway';
 
-const serverUrl =
-  new URLSearchParams(window.location.search).get('server') ??
-  'http://localhost:8080';
+const parameters = new URLSearchParams(window.location.search);
+const serverUrl = parameters.get('server') ?? 'http://localhost:8080';
+// A banner covers the header, so tests, which name their own server, get banners only on request.
+const hasBanners = !parameters.has('server') || parameters.has('banners');
 const backend = createBackend(serverUrl, browserTokenStorage);
 
 const services: Services = {
@@ -29,7 +30,7 @@ const services: Services = {
     clearImages: async () => {},
   },
   imagePicker: browserImagePicker,
-  pushGateway: new FakePushGateway(),
+  pushGateway: new FakePushGateway(backend.api, hasBanners),
   shareDialog: {
     shareLink: async url => showToast(`A phone would now share ${url}`),
   },

@@ -25,6 +25,7 @@ export function createFakeServices() {
       receiveNotifications: jest.fn().mockResolvedValue(undefined),
       scheduleReminders: jest.fn().mockResolvedValue(undefined),
       subscribeToTaps: jest.fn().mockReturnValue(jest.fn()),
+      subscribeToBackgroundFetch: jest.fn().mockReturnValue(jest.fn()),
     },
     shareDialog: { shareLink: jest.fn().mockResolvedValue(undefined) },
   };

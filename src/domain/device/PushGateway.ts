@@ -8,6 +8,13 @@ export interface LocalReminder {
   dueAt: string;
 }
 
+export interface TappedNotification {
+  id: string;
+  /** The `NotificationKind` of a feed entry. A reminder has none. */
+  kind?: string;
+  requestId?: string;
+}
+
 /** Shows the notifications of the signed-in artist on this device. */
 export interface PushGateway {
   getPermission(): Promise<PushPermission>;
@@ -18,10 +25,12 @@ export interface PushGateway {
   unregisterToken(): Promise<void>;
   /** Displays, once each, the notifications that this installation has not yet shown. */
   receiveNotifications(): Promise<void>;
-  /** Replaces the scheduled appointment reminders. */
+  /** Replaces the scheduled appointment reminders. `reminders` is sorted by `dueAt`. */
   scheduleReminders(reminders: LocalReminder[]): Promise<void>;
   /** Reports each tap, including the one that launched the app. Returns the unsubscribe function. */
   subscribeToTaps(
-    listener: (requestId: string | undefined) => void,
+    listener: (notification: TappedNotification) => void,
   ): () => void;
+  /** Awaits `listener` whenever the system grants background time. Returns the unsubscribe function. */
+  subscribeToBackgroundFetch(listener: () => Promise<void>): () => void;
 }

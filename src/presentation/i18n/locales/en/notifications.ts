@@ -5,10 +5,6 @@ export const notifications = {
   emptyTitle: 'Nothing new yet',
   emptyMessage: 'New requests, replies and picked slots show up here.',
   shareLink: 'Share your booking link',
-  channel: {
-    activity: 'Requests and replies',
-    reminders: 'Appointment reminders',
-  },
   reminder: { title: '{{name}} at {{time}}' },
   permission: {
     title: 'Notifications are off on this phone',
