@@ -1,21 +1,10 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import type { Schema } from '../../domain/schema';
 import { t } from '../i18n';
 import { useApi } from '../providers/dependencies';
 import { requestConfirmation } from '../store/confirmationStore';
 import { showToast } from '../store/toastStore';
-import { invalidateBookingQueries } from './queryKeys';
-
-/** A refusal also invalidates, because its usual cause is a slot or an offer that was just picked. */
-function useCacheCallbacks(requestId: string) {
-  const queryClient = useQueryClient();
-  return {
-    onSuccess: () => invalidateBookingQueries(queryClient, requestId),
-    onError() {
-      invalidateBookingQueries(queryClient, requestId);
-    },
-  };
-}
+import { useBookingInvalidation } from './bookingInvalidation';
 
 export function useCreateSlotOfferMutation(requestId: string) {
   const api = useApi();
@@ -25,7 +14,7 @@ export function useCreateSlotOfferMutation(requestId: string) {
         path: { id: requestId },
         body,
       }),
-    ...useCacheCallbacks(requestId),
+    ...useBookingInvalidation(requestId),
   });
 }
 
@@ -39,7 +28,7 @@ export function useWithdrawOffer(requestId: string) {
       });
       showToast(t('requests.withdrawal.done'));
     },
-    ...useCacheCallbacks(requestId),
+    ...useBookingInvalidation(requestId),
   });
 
   async function withdrawOffer(offerId: string): Promise<void> {

@@ -1,0 +1,91 @@
+import { useFormikContext } from 'formik';
+import Zap from 'lucide-react-native/icons/zap';
+import { useState } from 'react';
+import { string } from 'yup';
+import { t } from '../../i18n';
+import { createTextSchema } from '../../validation/fieldSchemas';
+import { ReplyTemplateSheet } from '../chat/ReplyTemplateSheet';
+import { TemplateField } from '../automations/TemplateField';
+import { Button } from '../common/Button';
+import { ListGroup } from '../common/ListGroup';
+import { ListRow } from '../common/ListRow';
+import { TextField } from '../common/TextField';
+import { Toggle } from '../common/Toggle';
+
+export interface ClientMessageValues {
+  notifyClient: boolean;
+  message: string;
+}
+
+/** The schema of `message`, which is checked only while `notifyClient` is set. */
+export const clientMessageSchema = string().when('notifyClient', {
+  is: true,
+  then: () =>
+    createTextSchema(4000).required(t('requests.clientMessage.required')),
+});
+
+export function toClientMessageInput({
+  notifyClient,
+  message,
+}: ClientMessageValues) {
+  return { notifyClient, message: notifyClient ? message.trim() : undefined };
+}
+
+interface Props {
+  /** Fills the placeholders of a saved reply for this request. */
+  requestId?: string;
+  /** Edits the message as a template for many clients, with placeholder chips and a preview. */
+  isTemplate?: boolean;
+}
+
+/** Edits `ClientMessageValues` in the surrounding form. */
+export function ClientMessageFields({ requestId, isTemplate = false }: Props) {
+  const { values, setFieldValue } = useFormikContext<ClientMessageValues>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const label = t('requests.clientMessage.label');
+
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          title={t('requests.clientMessage.toggle')}
+          subtitle={
+            values.notifyClient
+              ? t('requests.clientMessage.toggleOn')
+              : t('requests.clientMessage.toggleOff')
+          }
+          accessory={
+            <Toggle
+              label={t('requests.clientMessage.toggle')}
+              value={values.notifyClient}
+              onChange={isOn => setFieldValue('notifyClient', isOn)}
+            />
+          }
+        />
+      </ListGroup>
+      {values.notifyClient && (
+        <>
+          {isTemplate ? (
+            <TemplateField name="message" label={label} />
+          ) : (
+            <TextField name="message" label={label} multiline />
+          )}
+          <Button
+            label={t('requests.clientMessage.useSavedReply')}
+            icon={Zap}
+            variant="secondary"
+            isCompact
+            onPress={() => setIsSheetOpen(true)}
+          />
+        </>
+      )}
+      {isSheetOpen && (
+        <ReplyTemplateSheet
+          requestId={requestId}
+          onSelect={text => setFieldValue('message', text)}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
