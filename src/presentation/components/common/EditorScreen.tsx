@@ -27,6 +27,8 @@ interface Props<Values> extends Pick<
   subtitle?: string;
   submitLabel?: string;
   isSubmitDestructive?: boolean;
+  /** False for an editor that saves to a local draft. */
+  needsConnection?: boolean;
   /** Saves the values and resolves with the text of the toast. */
   onSave(values: Values): Promise<string>;
   /** Navigates away after a save or deletion. It defaults to going back. */
@@ -35,12 +37,13 @@ interface Props<Values> extends Pick<
   children(form: FormikContextType<Values>): ReactNode;
 }
 
-/** A form that saves to the server and closes. It asks before unsaved changes are lost. */
+/** A form that saves and closes. It asks before unsaved changes are lost. */
 export function EditorScreen<Values extends FormikValues>({
   title,
   subtitle,
   submitLabel = t('common.save'),
   isSubmitDestructive = false,
+  needsConnection = true,
   onSave,
   onDone,
   deletion,
@@ -92,7 +95,7 @@ export function EditorScreen<Values extends FormikValues>({
           variant={isSubmitDestructive ? 'danger' : 'primary'}
           isBusy={form.isSubmitting}
           isDisabled={isDeleting}
-          needsConnection
+          needsConnection={needsConnection}
           onPress={form.submitForm}
         />
       }
@@ -105,7 +108,7 @@ export function EditorScreen<Values extends FormikValues>({
             variant="danger"
             isBusy={isDeleting}
             isDisabled={form.isSubmitting}
-            needsConnection
+            needsConnection={needsConnection}
             onPress={() => confirmDeletion(deletion)}
           />
         )}
