@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
+import { hasErrorCode } from '../api/ApiError';
 
 /** Android reads at most 2 MB from one AsyncStorage value, and a character takes up to 3 bytes. */
 const MAX_CHARACTER_COUNT = 650_000;
@@ -39,9 +40,10 @@ function getPriority(query: PersistedQuery): number {
     : query.state.dataUpdatedAt;
 }
 
-/** Serialises as many queries as fit, those with the highest priority first. */
+/** Serialises as many queries as fit, those with the highest priority first. Deleted resources are omitted. */
 export function serializeBoundedCache(client: PersistedClient): string {
   const candidates = client.clientState.queries
+    .filter(query => !hasErrorCode(query.state.error, 'not_found'))
     .map(trimQuery)
     .sort((left, right) => getPriority(right) - getPriority(left));
 
