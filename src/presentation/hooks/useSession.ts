@@ -1,18 +1,33 @@
 import { useIsRestoring } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { queryPersister } from '../../data/storage/queryPersister';
 import type { Schema } from '../../domain/schema';
+import { t } from '../i18n';
 import { useBackend, useServices } from '../providers/dependencies';
+import { resolveConfirmation } from '../store/confirmationStore';
 import { subscribeToSignOut, useSessionStore } from '../store/sessionStore';
-import { showError } from '../store/toastStore';
+import { showError, showErrorMessage } from '../store/toastStore';
 
 function setSignedIn(isSignedIn: boolean): void {
-  useSessionStore.setState({ status: isSignedIn ? 'signedIn' : 'signedOut' });
+  const status = isSignedIn ? 'signedIn' : 'signedOut';
+  if (useSessionStore.getState().status !== status) {
+    useSessionStore.setState({ status });
+  }
 }
 
 export function useSessionActions() {
   const { session } = useBackend();
+  const { imageCache } = useServices();
   return {
     async startSession(tokens: Schema<'TokenPair'>): Promise<void> {
+      // A download of the previous account can finish after its sign-out cleared the images.
+      await imageCache.clearImages().catch(showError);
+      await session.saveTokens(tokens);
+      setSignedIn(true);
+    },
+    /** Replaces the tokens of the current account, and keeps its data on the device. */
+    async renewSession(tokens: Schema<'TokenPair'>): Promise<void> {
+      await session.revokeTokens();
       await session.saveTokens(tokens);
       setSignedIn(true);
     },
@@ -32,7 +47,9 @@ export function useSessionLifecycle(): void {
   useEffect(
     () =>
       subscribeToSignOut(() => {
+        resolveConfirmation(false);
         Promise.all([
+          queryPersister.removeClient(),
           imageCache.clearImages(),
           pushGateway.unregisterToken(),
         ]).catch(showError);
@@ -45,7 +62,10 @@ export function useSessionLifecycle(): void {
     if (isRestoringCache) {
       return;
     }
-    session.onExpired = () => setSignedIn(false);
+    session.onExpired = () => {
+      setSignedIn(false);
+      showErrorMessage(t('auth.sessionExpired'));
+    };
     session.hasRefreshToken().then(setSignedIn, error => {
       showError(error);
       setSignedIn(false);

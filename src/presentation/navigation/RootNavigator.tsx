@@ -1,90 +1,47 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
-import { Header } from '../components/common/Header';
-import { QueryFallback } from '../components/common/QueryFallback';
-import { Screen } from '../components/common/Screen';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MagicLinkModal } from '../components/auth/MagicLinkModal';
+import { CrashBoundary } from '../components/common/CrashBoundary';
+import { useMagicLinkToken } from '../hooks/useMagicLinkToken';
 import { useSessionLifecycle } from '../hooks/useSession';
-import { t } from '../i18n';
-import { ProfileContext } from '../providers/profile';
-import { useAccountQuery } from '../queries/account';
-import { useProfileQuery } from '../queries/profile';
-import { useSessionStore } from '../store/sessionStore';
-import { colors } from '../theme';
-import {
-  accountScreens,
-  onboardingScreens,
-  signedOutScreens,
-} from './accountScreens';
-import { calendarScreens } from './calendarScreens';
-import { chatScreens } from './chatScreens';
-import { clientScreens } from './clientScreens';
-import { formScreens } from './formScreens';
-import { navigationRef } from './navigationRef';
-import { notificationScreens } from './notificationScreens';
-import { requestScreens } from './requestScreens';
-import { Stack } from './routes';
-import { studioScreens } from './studioScreens';
-import { TabNavigator } from './TabNavigator';
+import { subscribeToSignOut, useSessionStore } from '../store/sessionStore';
+import { signedOutScreens } from './accountScreens';
+import { SignedInNavigator } from './SignedInNavigator';
+import { StackContainer } from './StackContainer';
 
-const navigationTheme = {
-  ...DarkTheme,
-  colors: {
-    ...DarkTheme.colors,
-    background: colors.screen,
-    primary: colors.gold,
-  },
-};
-const screenOptions = { headerShown: false };
-
-function SignedInNavigator() {
-  const accountQuery = useAccountQuery();
-  const profileQuery = useProfileQuery(accountQuery.data?.isOnboarded ?? false);
-
-  if (accountQuery.data && !accountQuery.data.isOnboarded) {
-    return (
-      <Stack.Navigator screenOptions={screenOptions}>
-        {onboardingScreens}
-      </Stack.Navigator>
-    );
-  }
-  if (!profileQuery.data) {
-    return (
-      <Screen header={<Header isTab title={t('common.tabs.requests')} />}>
-        <QueryFallback
-          query={accountQuery.data ? profileQuery : accountQuery}
-          shape="rows"
-        />
-      </Screen>
-    );
-  }
-  return (
-    <ProfileContext value={profileQuery.data}>
-      <Stack.Navigator screenOptions={screenOptions}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        {accountScreens}
-        {calendarScreens}
-        {chatScreens}
-        {clientScreens}
-        {formScreens}
-        {notificationScreens}
-        {requestScreens}
-        {studioScreens}
-      </Stack.Navigator>
-    </ProfileContext>
+/** Differs between two sessions even if no render happens between them, as when a link switches accounts. */
+function useSessionKey(): number {
+  const [signOutCount, setSignOutCount] = useState(0);
+  useEffect(
+    () => subscribeToSignOut(() => setSignOutCount(count => count + 1)),
+    [],
   );
+  return signOutCount;
 }
 
 export function RootNavigator() {
   useSessionLifecycle();
   const status = useSessionStore(state => state.status);
+  const sessionKey = useSessionKey();
+  const { token, dismissToken } = useMagicLinkToken();
 
+  if (status === 'restoring') {
+    return null;
+  }
   return (
-    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
-      {status === 'signedIn' && <SignedInNavigator />}
-      {status === 'signedOut' && (
-        <Stack.Navigator screenOptions={screenOptions}>
-          {signedOutScreens}
-        </Stack.Navigator>
+    <CrashBoundary>
+      <View aria-hidden={token !== undefined} style={styles.navigator}>
+        {status === 'signedIn' ? (
+          <SignedInNavigator key={sessionKey} />
+        ) : (
+          <StackContainer>{signedOutScreens}</StackContainer>
+        )}
+      </View>
+      {token !== undefined && (
+        <MagicLinkModal key={token} token={token} onClose={dismissToken} />
       )}
-    </NavigationContainer>
+    </CrashBoundary>
   );
 }
+
+const styles = StyleSheet.create({ navigator: { flex: 1 } });

@@ -13,6 +13,26 @@ export function useProfileQuery(isOnboarded: boolean) {
   });
 }
 
+export function useCreateProfileMutation() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: Schema<'OnboardingInput'>) =>
+      api.request('post', '/profile', { body }),
+    onSuccess: profile => {
+      queryClient.setQueryData(queryKeys.profile, profile);
+      queryClient.setQueryData<Schema<'Account'>>(
+        queryKeys.account,
+        account => account && { ...account, isOnboarded: true },
+      );
+    },
+    // The profile exists after a failure if only the response was lost.
+    onSettled: () => {
+      queryClient.invalidateQueries({ queryKey: queryKeys.account });
+    },
+  });
+}
+
 export function useUpdateProfileMutation() {
   const api = useApi();
   const queryClient = useQueryClient();

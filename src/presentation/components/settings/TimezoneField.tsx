@@ -1,0 +1,52 @@
+import { useField } from 'formik';
+import { useState } from 'react';
+import { formatTimezoneOffset, listTimezones } from '../../../domain/timezones';
+import { getTimezoneCity } from '../../../domain/WallClock';
+import { t } from '../../i18n';
+import type { Option } from '../common/OptionSheet';
+import { PickerField } from '../common/PickerField';
+import { SearchableOptionSheet } from '../common/SearchableOptionSheet';
+
+interface SheetProps {
+  value: string;
+  onSelect(timezone: string): void;
+  onClose(): void;
+}
+
+/** `currentTimezone` is included even if it is an alias, as a phone can report. */
+function listTimezoneOptions(currentTimezone: string): Option<string>[] {
+  return [...new Set([currentTimezone, ...listTimezones()])]
+    .map(timezone => ({
+      value: timezone,
+      label: getTimezoneCity(timezone),
+      description: `${timezone.split('/')[0]} · ${formatTimezoneOffset(timezone)}`,
+    }))
+    .sort((left, right) => (left.label < right.label ? -1 : 1));
+}
+
+function TimezoneSheet(props: SheetProps) {
+  const [options] = useState(() => listTimezoneOptions(props.value));
+  return (
+    <SearchableOptionSheet
+      title={t('settings.timezone.label')}
+      searchPlaceholder={t('settings.timezone.search')}
+      options={options}
+      {...props}
+    />
+  );
+}
+
+/** Picks the form value `timezone`. */
+export function TimezoneField() {
+  const [{ value }, { error }, { setValue }] = useField<string>('timezone');
+  return (
+    <PickerField
+      label={t('settings.timezone.label')}
+      valueText={`${getTimezoneCity(value)} (${formatTimezoneOffset(value)})`}
+      error={error}
+      renderSheet={onClose => (
+        <TimezoneSheet value={value} onSelect={setValue} onClose={onClose} />
+      )}
+    />
+  );
+}
