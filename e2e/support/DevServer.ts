@@ -13,11 +13,14 @@ const DEFAULT_DATABASE_URL = 'postgres://localhost:5432/needlebook_dev';
 const START_TIMEOUT_MS = 60_000;
 
 export interface Delivery {
+  id: string;
   channel: 'email' | 'whatsapp';
   to: string;
   body: string;
   replyTo: string;
   providerId: string;
+  subject: string;
+  unsubscribeUrl?: string;
 }
 
 /** One process of server/dev on an empty database, and its dev controls. */

@@ -43,6 +43,12 @@ export const common = {
     emptyTitle: 'Not saved on this phone yet',
     emptyMessage: 'It will load as soon as you’re back online.',
   },
+  reorder: {
+    dragHandle: 'Drag to move {{label}}',
+    moveUp: 'Move up',
+    moveDown: 'Move down',
+    moved: 'Moved to position {{position}} of {{total}}',
+  },
   search: {
     clear: 'Clear search',
     emptyTitle: 'No results for “{{search}}”',
