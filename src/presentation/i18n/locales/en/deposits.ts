@@ -44,10 +44,11 @@ export const deposits = {
     overpaid: 'Overpaid',
     outstanding: '{{amount}} still to pay',
     reported: '{{name}} says it’s paid',
-    reportedHint: '{{date}}. Check that it has arrived.',
     reminded: 'Reminded {{date}}',
     held: 'You still hold {{amount}}',
     heldHint: 'Record a refund, or keep it as forfeited.',
+    recordPayment: 'Record a payment',
+    recordEntry: 'Payment, refund or forfeit',
     edit: 'Edit price and deposit',
   },
   actions: {
@@ -61,7 +62,6 @@ export const deposits = {
     kindLabel: 'Type',
     kind: { payment: 'Payment', refund: 'Refund', forfeit: 'Forfeit' },
     record: {
-      payment: 'Record payment',
       refund: 'Record refund',
       forfeit: 'Record forfeit',
     },
