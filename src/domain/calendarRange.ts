@@ -14,6 +14,10 @@ export function getMonthStart(date: LocalDate, monthOffset = 0): LocalDate {
   return moment.utc(date).add(monthOffset, 'months').format('YYYY-MM-01');
 }
 
+export function listMonthStarts(date: LocalDate, monthCount: number): LocalDate[] {
+  return Array.from({ length: monthCount }, (_, index) => getMonthStart(date, index));
+}
+
 export function listMonthDates(date: LocalDate): LocalDate[] {
   const monthStart = getMonthStart(date);
   return Array.from({ length: moment.utc(date).daysInMonth() }, (_, index) =>

@@ -28,6 +28,18 @@ export function useUpcomingAppointmentsQuery() {
   return useAppointmentsQuery(getUpcomingRange(useWallClock()));
 }
 
+/** Reads the appointments in a range that a form is editing. The result is not kept. */
+export function useOverlappingAppointmentsQuery(range: TimeRange) {
+  const { queryKey, queryFn } = getAppointmentsQueryOptions(useApi(), range);
+  return useQuery({
+    queryKey: [...queryKey, 'overlap'],
+    queryFn,
+    select: appointments => appointments.filter(({ isNoShow }) => !isNoShow),
+    gcTime: 0,
+    meta: { persistence: 'never' },
+  });
+}
+
 export function useCreateManualBookingMutation() {
   const api = useApi();
   const queryClient = useQueryClient();

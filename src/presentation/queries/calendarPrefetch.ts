@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '../../data/api/ApiClient';
-import { getMonthRange, getMonthStart } from '../../domain/calendarRange';
+import { getMonthRange, listMonthStarts } from '../../domain/calendarRange';
 import type { WallClock } from '../../domain/WallClock';
 import { getAppointmentsQueryOptions } from './appointments';
 import { getAvailabilityQueryOptions } from './availability';
@@ -15,9 +15,7 @@ export function prefetchCalendar(
   api: ApiClient,
   clock: WallClock,
 ): Promise<unknown> {
-  const ranges = Array.from({ length: AGENDA_MONTH_COUNT }, (_, index) =>
-    getMonthRange(clock, getMonthStart(clock.getToday(), index)),
-  );
+  const ranges = listMonthStarts(clock.getToday(), AGENDA_MONTH_COUNT).map(monthStart => getMonthRange(clock, monthStart));
   return Promise.all([
     queryClient.prefetchQuery(getAvailabilityQueryOptions(api)),
     ...ranges.flatMap(range => [
