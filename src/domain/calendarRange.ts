@@ -14,8 +14,13 @@ export function getMonthStart(date: LocalDate, monthOffset = 0): LocalDate {
   return moment.utc(date).add(monthOffset, 'months').format('YYYY-MM-01');
 }
 
-export function listMonthStarts(date: LocalDate, monthCount: number): LocalDate[] {
-  return Array.from({ length: monthCount }, (_, index) => getMonthStart(date, index));
+export function listMonthStarts(
+  date: LocalDate,
+  monthCount: number,
+): LocalDate[] {
+  return Array.from({ length: monthCount }, (_, index) =>
+    getMonthStart(date, index),
+  );
 }
 
 export function listMonthDates(date: LocalDate): LocalDate[] {

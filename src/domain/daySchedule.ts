@@ -87,7 +87,9 @@ function findGapStart(
 ): string {
   let startAt = earliestAt;
   for (const period of sortedPeriods) {
-    if (hasOverlap(period, { startAt, endAt: addMinutes(startAt, durationMin) })) {
+    if (
+      hasOverlap(period, { startAt, endAt: addMinutes(startAt, durationMin) })
+    ) {
       startAt = period.endAt;
     }
   }
@@ -104,7 +106,9 @@ export function buildDaySchedule(
   const dayPeriod = toPeriod(clock, date, WHOLE_DAY);
   const entries = allEntries
     .filter(entry => hasOverlap(entry, dayPeriod))
-    .sort((first, second) => Date.parse(first.startAt) - Date.parse(second.startAt));
+    .sort(
+      (first, second) => Date.parse(first.startAt) - Date.parse(second.startAt),
+    );
   const bookedMin = entries
     .filter(entry => isAppointment(entry) && !entry.isNoShow)
     .map(entry => clipToDay(clock, entry, date))
@@ -145,7 +149,10 @@ export function suggestStart(
     date === clock.getToday() ? clock.getMinuteOfDay(Date.now()) : 0;
   const nextStepMin =
     Math.ceil(elapsedMin / SUGGESTION_STEP_MIN) * SUGGESTION_STEP_MIN;
-  const earliestAt = clock.getInstant(date, Math.max(hours.startMin, nextStepMin));
+  const earliestAt = clock.getInstant(
+    date,
+    Math.max(hours.startMin, nextStepMin),
+  );
   const gapStartAt = findGapStart(entries, earliestAt, durationMin);
   return clock.getDate(gapStartAt) === date ? gapStartAt : earliestAt;
 }

@@ -21,7 +21,9 @@ export function describeAppointment({
 }
 
 export function describeBlock({ note }: Schema<'Block'>): string {
-  return note ? t('calendar.block.rowWithNote', { note }) : t('calendar.block.row');
+  return note
+    ? t('calendar.block.rowWithNote', { note })
+    : t('calendar.block.row');
 }
 
 export function describeHours(clock: WallClock, hours?: OpeningHours): string {

@@ -12,11 +12,14 @@ import { useWallClock } from '../providers/profile';
 import { useBookingInvalidation } from './bookingInvalidation';
 import { invalidateBookingQueries, queryKeys } from './queryKeys';
 
+async function fetchAppointments(api: ApiClient, range: TimeRange) {
+  return (await api.request('get', '/appointments', { query: range })).items;
+}
+
 export function getAppointmentsQueryOptions(api: ApiClient, range: TimeRange) {
   return queryOptions({
     queryKey: [...queryKeys.appointments, range],
-    queryFn: async () =>
-      (await api.request('get', '/appointments', { query: range })).items,
+    queryFn: () => fetchAppointments(api, range),
   });
 }
 
@@ -30,10 +33,10 @@ export function useUpcomingAppointmentsQuery() {
 
 /** Reads the appointments in a range that a form is editing. The result is not kept. */
 export function useOverlappingAppointmentsQuery(range: TimeRange) {
-  const { queryKey, queryFn } = getAppointmentsQueryOptions(useApi(), range);
+  const api = useApi();
   return useQuery({
-    queryKey: [...queryKey, 'overlap'],
-    queryFn,
+    queryKey: [...queryKeys.appointments, 'overlap', range],
+    queryFn: () => fetchAppointments(api, range),
     select: appointments => appointments.filter(({ isNoShow }) => !isNoShow),
     gcTime: 0,
     meta: { persistence: 'never' },

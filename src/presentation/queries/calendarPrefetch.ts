@@ -15,7 +15,9 @@ export function prefetchCalendar(
   api: ApiClient,
   clock: WallClock,
 ): Promise<unknown> {
-  const ranges = listMonthStarts(clock.getToday(), AGENDA_MONTH_COUNT).map(monthStart => getMonthRange(clock, monthStart));
+  const ranges = listMonthStarts(clock.getToday(), AGENDA_MONTH_COUNT).map(
+    monthStart => getMonthRange(clock, monthStart),
+  );
   return Promise.all([
     queryClient.prefetchQuery(getAvailabilityQueryOptions(api)),
     ...ranges.flatMap(range => [

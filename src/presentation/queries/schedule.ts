@@ -41,7 +41,10 @@ function combineMonths<Item>(results: UseQueryResult<Item[]>[]) {
 }
 
 /** Reads the appointments, blocks and hours of `monthCount` months, from the month of `date`. */
-export function useScheduleQuery(date: LocalDate, monthCount = 1): ScheduleQuery {
+export function useScheduleQuery(
+  date: LocalDate,
+  monthCount = 1,
+): ScheduleQuery {
   const api = useApi();
   const clock = useWallClock();
   const queryClient = useQueryClient();
@@ -50,7 +53,9 @@ export function useScheduleQuery(date: LocalDate, monthCount = 1): ScheduleQuery
     () => listMonthStarts(firstMonthStart, monthCount),
     [firstMonthStart, monthCount],
   );
-  const ranges = monthStarts.map(monthStart => getMonthRange(clock, monthStart));
+  const ranges = monthStarts.map(monthStart =>
+    getMonthRange(clock, monthStart),
+  );
   const availability = useAvailabilityQuery();
   const appointments = useQueries({
     queries: ranges.map(range => getAppointmentsQueryOptions(api, range)),
@@ -75,7 +80,13 @@ export function useScheduleQuery(date: LocalDate, monthCount = 1): ScheduleQuery
       }
     }
     return { days, isComplete: true };
-  }, [appointments.itemsByMonth, availability.data, blocks.itemsByMonth, clock, monthStarts]);
+  }, [
+    appointments.itemsByMonth,
+    availability.data,
+    blocks.itemsByMonth,
+    clock,
+    monthStarts,
+  ]);
 
   return {
     ...schedule,
@@ -96,7 +107,14 @@ export function useDayScheduleQuery(date: LocalDate) {
 }
 
 /** Suggests a start on `date` from what is cached, so that a form opens without waiting. */
-export function useSuggestedStart(date: LocalDate, durationMin: number): string {
+export function useSuggestedStart(
+  date: LocalDate,
+  durationMin: number,
+): string {
   const { day } = useDayScheduleQuery(date);
-  return suggestStart(useWallClock(), day ?? { date, entries: [] }, durationMin);
+  return suggestStart(
+    useWallClock(),
+    day ?? { date, entries: [] },
+    durationMin,
+  );
 }

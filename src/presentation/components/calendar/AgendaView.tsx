@@ -64,9 +64,16 @@ function AgendaFooter({ query, onShowMore }: Props) {
   return (
     <View style={styles.footer}>
       <AppText variant="secondary">
-        {t('calendar.agenda.end', { month: clock.formatPattern(lastDay.date, 'MMMM') })}
+        {t('calendar.agenda.end', {
+          month: clock.formatPattern(lastDay.date, 'MMMM'),
+        })}
       </AppText>
-      <Button label={t('calendar.agenda.showMore')} variant="link" isCompact onPress={onShowMore} />
+      <Button
+        label={t('calendar.agenda.showMore')}
+        variant="link"
+        isCompact
+        onPress={onShowMore}
+      />
     </View>
   );
 }
@@ -101,7 +108,9 @@ export function AgendaView({ query, onShowMore }: Props) {
         sectionStyle={styles.sectionTitle}
         refreshControl={refreshControl}
         ListEmptyComponent={AgendaEmptyState}
-        ListFooterComponent={<AgendaFooter query={query} onShowMore={onShowMore} />}
+        ListFooterComponent={
+          <AgendaFooter query={query} onShowMore={onShowMore} />
+        }
       />
     </CalendarProvider>
   );

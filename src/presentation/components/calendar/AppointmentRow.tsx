@@ -71,5 +71,10 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   text: { flexGrow: 1, maxWidth: '100%' },
-  badges: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  badges: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+  },
 });

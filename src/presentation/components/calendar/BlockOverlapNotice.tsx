@@ -19,9 +19,16 @@ export function BlockOverlapNotice({ period }: { period: Period }) {
 
   const lines = appointments
     .slice(0, MAX_LISTED_COUNT)
-    .map(({ clientName, startAt }) => `${clientName} · ${clock.formatDateTime(startAt)}`);
+    .map(
+      ({ clientName, startAt }) =>
+        `${clientName} · ${clock.formatDateTime(startAt)}`,
+    );
   if (appointments.length > MAX_LISTED_COUNT) {
-    lines.push(t('calendar.block.overlapMore', { count: appointments.length - MAX_LISTED_COUNT }));
+    lines.push(
+      t('calendar.block.overlapMore', {
+        count: appointments.length - MAX_LISTED_COUNT,
+      }),
+    );
   }
   return (
     <Notice

@@ -1,5 +1,8 @@
 import { useFormikContext } from 'formik';
-import { type BlockPeriodValues, createAllDayValues } from '../../../domain/blockPeriod';
+import {
+  type BlockPeriodValues,
+  createAllDayValues,
+} from '../../../domain/blockPeriod';
 import { addMinutes, getDurationMin } from '../../../domain/WallClock';
 import { t } from '../../i18n';
 import { useWallClock } from '../../providers/profile';
@@ -41,7 +44,13 @@ export function BlockPeriodFields() {
             value={firstDate}
             error={errors.startAt}
             onChange={date =>
-              updateValues(createAllDayValues(clock, date, lastDate === firstDate ? date : lastDate))
+              updateValues(
+                createAllDayValues(
+                  clock,
+                  date,
+                  lastDate === firstDate ? date : lastDate,
+                ),
+              )
             }
           />
           <DateField
@@ -49,7 +58,9 @@ export function BlockPeriodFields() {
             value={lastDate}
             min={firstDate}
             error={errors.endAt}
-            onChange={date => updateValues(createAllDayValues(clock, firstDate, date))}
+            onChange={date =>
+              updateValues(createAllDayValues(clock, firstDate, date))
+            }
           />
         </Columns>
       ) : (
@@ -61,7 +72,10 @@ export function BlockPeriodFields() {
             onChange={startAt =>
               updateValues({
                 startAt,
-                endAt: durationMin > 0 ? addMinutes(startAt, durationMin) : values.endAt,
+                endAt:
+                  durationMin > 0
+                    ? addMinutes(startAt, durationMin)
+                    : values.endAt,
               })
             }
           />

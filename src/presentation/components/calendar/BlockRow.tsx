@@ -19,14 +19,20 @@ interface Props {
 }
 
 /** Returns both ends of a block that spans several dates. */
-function formatSpan(clock: WallClock, block: Schema<'Block'>): string | undefined {
+function formatSpan(
+  clock: WallClock,
+  block: Schema<'Block'>,
+): string | undefined {
   const { isAllDay, startAt, endAt } = toBlockPeriodValues(clock, block);
   if (clock.getDate(startAt) === clock.getDate(endAt)) {
     return undefined;
   }
   const formatBound = (instant: string) =>
     isAllDay ? clock.formatDate(instant) : clock.formatDateTime(instant);
-  return t('calendar.block.span', { start: formatBound(startAt), end: formatBound(endAt) });
+  return t('calendar.block.span', {
+    start: formatBound(startAt),
+    end: formatBound(endAt),
+  });
 }
 
 export function BlockRow({ block, date }: Props) {

@@ -56,8 +56,17 @@ export function CalendarMenus({ date }: { date: LocalDate }) {
 
   return (
     <>
-      <IconButton icon={Ellipsis} label={t('calendar.settings')} onPress={() => setOpenMenu('settings')} />
-      <IconButton icon={Plus} label={t('calendar.add')} isDisabled={isOffline} onPress={() => setOpenMenu('add')} />
+      <IconButton
+        icon={Ellipsis}
+        label={t('calendar.settings')}
+        onPress={() => setOpenMenu('settings')}
+      />
+      <IconButton
+        icon={Plus}
+        label={t('calendar.add')}
+        isDisabled={isOffline}
+        onPress={() => setOpenMenu('add')}
+      />
       {openMenu && (
         <MenuSheet
           title={t(`calendar.${openMenu}`)}

@@ -19,7 +19,12 @@ interface Props {
   onSelectToday(): void;
 }
 
-export function CalendarToolbar({ mode, onChangeMode, onShiftMonth, onSelectToday }: Props) {
+export function CalendarToolbar({
+  mode,
+  onChangeMode,
+  onShiftMonth,
+  onSelectToday,
+}: Props) {
   return (
     <View style={styles.toolbar}>
       <ChipRow role="tablist">
@@ -41,7 +46,12 @@ export function CalendarToolbar({ mode, onChangeMode, onShiftMonth, onSelectToda
             variant="plain"
             onPress={() => onShiftMonth(-1)}
           />
-          <Button label={t('common.time.today')} variant="link" isCompact onPress={onSelectToday} />
+          <Button
+            label={t('common.time.today')}
+            variant="link"
+            isCompact
+            onPress={onSelectToday}
+          />
           <IconButton
             icon={ChevronRight}
             label={t('common.time.nextMonth')}

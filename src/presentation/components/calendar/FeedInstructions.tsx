@@ -18,7 +18,9 @@ export function FeedInstructions() {
           />
         ))}
       </ListGroup>
-      <AppText variant="secondary">{t('calendar.feed.instructions.delay')}</AppText>
+      <AppText variant="secondary">
+        {t('calendar.feed.instructions.delay')}
+      </AppText>
     </Section>
   );
 }

@@ -32,7 +32,13 @@ export function FeedLinkCard({ url }: { url: string }) {
         </AppText>
       </View>
       <Columns>
-        <Button label={t('calendar.feed.copy')} icon={Copy} variant="secondary" isCompact onPress={copyLink} />
+        <Button
+          label={t('calendar.feed.copy')}
+          icon={Copy}
+          variant="secondary"
+          isCompact
+          onPress={copyLink}
+        />
         <Button
           label={t('common.share')}
           icon={Share}
@@ -48,6 +54,10 @@ export function FeedLinkCard({ url }: { url: string }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   url: { flex: 1 },
 });

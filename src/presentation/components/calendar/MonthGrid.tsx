@@ -25,7 +25,11 @@ interface Props {
   onSelectMonth(monthStart: LocalDate): void;
 }
 
-function buildMarking(clock: WallClock, date: LocalDate, day?: DaySchedule): DayMarking {
+function buildMarking(
+  clock: WallClock,
+  date: LocalDate,
+  day?: DaySchedule,
+): DayMarking {
   const today = clock.getToday();
   const entries = day?.entries ?? [];
   const appointments = entries.filter(isAppointment);
@@ -33,14 +37,17 @@ function buildMarking(clock: WallClock, date: LocalDate, day?: DaySchedule): Day
     today: date === today,
     disabled: day?.isBlocked,
     inactive: date < today || (day && !day.hours),
-    dots: (day?.isBlocked ? appointments : entries).slice(0, MAX_DOT_COUNT).map(entry => ({
-      key: entry.id,
-      color: isAppointment(entry) ? colors.gold : colors.textSecondary,
-    })),
+    dots: (day?.isBlocked ? appointments : entries)
+      .slice(0, MAX_DOT_COUNT)
+      .map(entry => ({
+        key: entry.id,
+        color: isAppointment(entry) ? colors.gold : colors.textSecondary,
+      })),
     accessibilityLabel: [
       clock.formatPattern(date, 'dddd D MMMM'),
       date === today && t('common.time.today'),
-      appointments.length > 0 && t('calendar.day.appointmentCount', { count: appointments.length }),
+      appointments.length > 0 &&
+        t('calendar.day.appointmentCount', { count: appointments.length }),
       day?.isBlocked && t('calendar.day.blocked'),
     ]
       .filter(Boolean)
@@ -48,12 +55,20 @@ function buildMarking(clock: WallClock, date: LocalDate, day?: DaySchedule): Day
   };
 }
 
-export function MonthGrid({ selectedDate, days, onSelectDate, onSelectMonth }: Props) {
+export function MonthGrid({
+  selectedDate,
+  days,
+  onSelectDate,
+  onSelectMonth,
+}: Props) {
   const clock = useWallClock();
   const markedDates = Object.fromEntries(
     listMonthDates(selectedDate).map((date, index) => [
       date,
-      { ...buildMarking(clock, date, days[index]), selected: date === selectedDate },
+      {
+        ...buildMarking(clock, date, days[index]),
+        selected: date === selectedDate,
+      },
     ]),
   );
 
@@ -70,7 +85,9 @@ export function MonthGrid({ selectedDate, days, onSelectDate, onSelectMonth }: P
       theme={gridTheme}
       style={styles.grid}
       onDayPress={({ dateString }) => onSelectDate(dateString)}
-      onMonthChange={({ dateString }) => onSelectMonth(getMonthStart(dateString))}
+      onMonthChange={({ dateString }) =>
+        onSelectMonth(getMonthStart(dateString))
+      }
     />
   );
 }

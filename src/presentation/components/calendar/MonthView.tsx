@@ -16,7 +16,9 @@ interface Props {
 
 export function MonthView({ query, ...gridProps }: Props) {
   const refreshControl = useRefreshControl(query.refetch);
-  const selectedDay = query.days.find(day => day.date === gridProps.selectedDate);
+  const selectedDay = query.days.find(
+    day => day.date === gridProps.selectedDate,
+  );
 
   return (
     <ScrollView refreshControl={refreshControl}>

@@ -14,7 +14,8 @@ export function ReadinessBadges({
   if (status !== 'scheduled') {
     return <AppointmentStatusBadge appointment={appointment} />;
   }
-  const isDepositOutstanding = depositState === 'due' || depositState === 'overdue';
+  const isDepositOutstanding =
+    depositState === 'due' || depositState === 'overdue';
   const isReady =
     (consentState === 'signed' && !isDepositOutstanding) ||
     (consentState === 'notRequired' && depositState === 'paid');
@@ -22,11 +23,15 @@ export function ReadinessBadges({
   return (
     <>
       {isDepositOutstanding && <DepositBadge state={depositState} />}
-      {consentState === 'unsigned' && <Badge label={t('calendar.readiness.unsigned')} />}
+      {consentState === 'unsigned' && (
+        <Badge label={t('calendar.readiness.unsigned')} />
+      )}
       {consentState === 'underage' && (
         <Badge label={t('appointments.consent.underage')} tone="danger" />
       )}
-      {isReady && <Badge label={t('calendar.readiness.ready')} tone="success" />}
+      {isReady && (
+        <Badge label={t('calendar.readiness.ready')} tone="success" />
+      )}
     </>
   );
 }

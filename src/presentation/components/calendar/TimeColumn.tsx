@@ -26,7 +26,10 @@ export function TimeColumn({ period, date, isMuted = false }: Props) {
         </AppText>
       ) : (
         <>
-          <AppText variant={clockFormat === 'h12' ? 'label' : 'bodyStrong'} color={color}>
+          <AppText
+            variant={clockFormat === 'h12' ? 'label' : 'bodyStrong'}
+            color={color}
+          >
             {clock.formatTime(startAt)}
           </AppText>
           <AppText variant="secondary">{clock.formatTime(endAt)}</AppText>

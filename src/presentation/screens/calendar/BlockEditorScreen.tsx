@@ -17,7 +17,10 @@ import { t } from '../../i18n';
 import { formatTimezone } from '../../i18n/timeText';
 import type { RouteProps } from '../../navigation/routes';
 import { useWallClock } from '../../providers/profile';
-import { useDeleteBlockMutation, useSaveBlockMutation } from '../../queries/blocks';
+import {
+  useDeleteBlockMutation,
+  useSaveBlockMutation,
+} from '../../queries/blocks';
 import { createTextSchema } from '../../validation/fieldSchemas';
 
 interface BlockValues extends BlockPeriodValues {
@@ -32,8 +35,10 @@ function isPeriodValid(clock: WallClock, values: BlockPeriodValues): boolean {
 function createBlockSchema(clock: WallClock) {
   return object({
     note: createTextSchema(200),
-    endAt: string().test('afterStart', t('calendar.block.endBeforeStart'), (_endAt, { parent }) =>
-      isPeriodValid(clock, parent),
+    endAt: string().test(
+      'afterStart',
+      t('calendar.block.endBeforeStart'),
+      (_endAt, { parent }) => isPeriodValid(clock, parent),
     ),
   });
 }
@@ -46,12 +51,15 @@ export function BlockEditorScreen({ route }: RouteProps<'BlockEditor'>) {
   const deleteMutation = useDeleteBlockMutation();
 
   async function saveBlock(values: BlockValues) {
-    const { overlappingAppointmentCount: count } = await saveMutation.mutateAsync({
-      id,
-      ...toBlockPeriod(clock, values),
-      note: values.note.trim(),
-    });
-    return count > 0 ? t('calendar.block.savedWithOverlap', { count }) : t('calendar.block.saved');
+    const { overlappingAppointmentCount: count } =
+      await saveMutation.mutateAsync({
+        id,
+        ...toBlockPeriod(clock, values),
+        note: values.note.trim(),
+      });
+    return count > 0
+      ? t('calendar.block.savedWithOverlap', { count })
+      : t('calendar.block.saved');
   }
 
   async function deleteBlock() {
@@ -82,7 +90,9 @@ export function BlockEditorScreen({ route }: RouteProps<'BlockEditor'>) {
       {({ values }) => (
         <>
           <BlockPeriodFields />
-          {isPeriodValid(clock, values) && <BlockOverlapNotice period={toBlockPeriod(clock, values)} />}
+          {isPeriodValid(clock, values) && (
+            <BlockOverlapNotice period={toBlockPeriod(clock, values)} />
+          )}
           <TextField
             name="note"
             label={t('calendar.block.note')}

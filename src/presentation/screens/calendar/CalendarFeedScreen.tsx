@@ -46,7 +46,11 @@ function DisabledFeed() {
       }
     >
       <ScrollContent>
-        <EmptyState icon={CalendarSync} title={t('calendar.feed.offTitle')} message={t('calendar.feed.offMessage')} />
+        <EmptyState
+          icon={CalendarSync}
+          title={t('calendar.feed.offTitle')}
+          message={t('calendar.feed.offMessage')}
+        />
         <Notice icon={Lock} message={t('calendar.feed.privacy')} />
       </ScrollContent>
     </Screen>
@@ -58,7 +62,8 @@ function EnabledFeed({ url }: { url: string }) {
     replacement: useCreateCalendarFeedMutation(),
     revocation: useDeleteCalendarFeedMutation(),
   };
-  const isPending = mutations.replacement.isPending || mutations.revocation.isPending;
+  const isPending =
+    mutations.replacement.isPending || mutations.revocation.isPending;
 
   async function confirmChange(change: keyof typeof mutations) {
     const isConfirmed = await requestConfirmation({
@@ -115,7 +120,11 @@ function EnabledFeed({ url }: { url: string }) {
 
 export function CalendarFeedScreen() {
   return (
-    <QueryScreen query={useCalendarFeedQuery()} title={t('calendar.feed.title')} shape="fields">
+    <QueryScreen
+      query={useCalendarFeedQuery()}
+      title={t('calendar.feed.title')}
+      shape="fields"
+    >
       {({ url }) => (url ? <EnabledFeed url={url} /> : <DisabledFeed />)}
     </QueryScreen>
   );

@@ -3,7 +3,10 @@ import { getMonthStart } from '../../../domain/calendarRange';
 import type { LocalDate, WallClock } from '../../../domain/WallClock';
 import { AgendaView } from '../../components/calendar/AgendaView';
 import { CalendarMenus } from '../../components/calendar/CalendarMenus';
-import { type CalendarMode, CalendarToolbar } from '../../components/calendar/CalendarToolbar';
+import {
+  type CalendarMode,
+  CalendarToolbar,
+} from '../../components/calendar/CalendarToolbar';
 import { MonthView } from '../../components/calendar/MonthView';
 import { Header } from '../../components/common/Header';
 import { Screen } from '../../components/common/Screen';
@@ -14,7 +17,8 @@ import { useScheduleQuery } from '../../queries/schedule';
 
 function formatMonthTitle(clock: WallClock, date: LocalDate): string {
   const isCurrentYear =
-    clock.formatPattern(date, 'YYYY') === clock.formatPattern(Date.now(), 'YYYY');
+    clock.formatPattern(date, 'YYYY') ===
+    clock.formatPattern(Date.now(), 'YYYY');
   return clock.formatPattern(date, isCurrentYear ? 'MMMM' : 'MMM YYYY');
 }
 
@@ -32,7 +36,9 @@ export function CalendarScreen() {
 
   function selectMonth(monthStart: LocalDate) {
     if (monthStart !== getMonthStart(date)) {
-      setPickedDate(monthStart === getMonthStart(today) ? undefined : monthStart);
+      setPickedDate(
+        monthStart === getMonthStart(today) ? undefined : monthStart,
+      );
     }
   }
 
@@ -42,7 +48,11 @@ export function CalendarScreen() {
       header={
         <Header
           isTab
-          title={isAgenda ? t('calendar.agenda.title') : formatMonthTitle(clock, date)}
+          title={
+            isAgenda
+              ? t('calendar.agenda.title')
+              : formatMonthTitle(clock, date)
+          }
           actions={<CalendarMenus date={date} />}
         />
       }
@@ -50,16 +60,25 @@ export function CalendarScreen() {
       <CalendarToolbar
         mode={mode}
         onChangeMode={setMode}
-        onShiftMonth={monthOffset => selectMonth(getMonthStart(date, monthOffset))}
+        onShiftMonth={monthOffset =>
+          selectMonth(getMonthStart(date, monthOffset))
+        }
         onSelectToday={() => setPickedDate(undefined)}
       />
       {isAgenda ? (
         <AgendaView
           query={query}
-          onShowMore={() => setAgendaMonthCount(agendaMonthCount + AGENDA_MONTH_COUNT)}
+          onShowMore={() =>
+            setAgendaMonthCount(agendaMonthCount + AGENDA_MONTH_COUNT)
+          }
         />
       ) : (
-        <MonthView query={query} selectedDate={date} onSelectDate={setPickedDate} onSelectMonth={selectMonth} />
+        <MonthView
+          query={query}
+          selectedDate={date}
+          onSelectDate={setPickedDate}
+          onSelectMonth={selectMonth}
+        />
       )}
     </Screen>
   );

@@ -7,10 +7,10 @@ export const appointments = {
     title_other: 'Appointments',
     showAll: 'Show all {{count}}',
     automatedMessages: 'Automated messages',
-    newDatesOffered: 'Dates offered',
   },
   consent: {
     title: 'Consent form',
+    notRequired: 'Not needed',
     unsigned: 'Not signed yet',
     signed: 'Signed',
     underage: 'Under 18',
@@ -28,12 +28,14 @@ export const appointments = {
     title: 'Mark this appointment as done?',
     message:
       'It can’t be moved afterwards. The booking stays open for another sitting or a touch-up.',
+    confirm: 'Mark done',
     done: 'Appointment done',
   },
   noShow: {
     title: 'Mark {{name}} as a no-show?',
     message:
       'It goes on their record and can’t be undone. They aren’t told, and get no aftercare or follow-up for it.',
+    confirm: 'Mark no-show',
     done: 'Marked as a no-show',
   },
   cancellation: {
@@ -42,17 +44,16 @@ export const appointments = {
     done: 'Appointment cancelled',
   },
   reschedule: {
-    current: 'Currently',
+    current: 'Currently booked',
     submit: 'Move appointment',
     unchanged: 'Choose a new date, time or duration.',
     done: 'Moved to {{time}}',
   },
   planned: {
     title: 'Planned sittings',
-    button: '{{count}} planned',
+    button_one: '{{count}} sitting planned',
+    button_other: '{{count}} sittings planned',
     description: 'How many sittings you expect the whole piece to take.',
-    value_one: '{{count}} sitting',
-    value_other: '{{count}} sittings',
   },
   addition: {
     title: 'Add a sitting',
@@ -66,7 +67,6 @@ export const appointments = {
   booked: 'Booked for {{time}}',
   kind: 'Kind',
   dayPreview: {
-    title: 'That day',
     draft: 'This appointment',
     empty: 'Nothing else booked.',
     unavailable: 'The rest of that day can’t be shown right now.',
@@ -77,13 +77,14 @@ export const appointments = {
   },
   notification: {
     toggle: 'Message the client',
-    unreachable: 'There’s no way to message this client, so tell them yourself.',
+    unreachable:
+      'There’s no way to message this client, so tell them yourself.',
     confirmationOn: 'They get a confirmation now',
     rescheduleOn: 'They get the new time now',
     off: 'Nothing is sent now',
     bookingOn: 'A confirmation now, then your automated messages',
     bookingOff: 'No confirmation, reminders or aftercare',
-    noContact: 'Needs an email address or WhatsApp number',
+    noContact: 'Nothing is sent without email or WhatsApp',
   },
   newBooking: {
     title: 'New booking',
@@ -91,14 +92,13 @@ export const appointments = {
     client: 'Client',
     newClient: 'New client',
     existingClient: 'Existing client',
-    changeClient: 'Change',
     when: 'When',
-    piece: 'The piece',
+    details: 'Details',
+    plannedCount: 'Sittings',
     idea: 'Idea',
     ideaPlaceholder: 'Fine-line fern',
     placement: 'Placement',
     placementPlaceholder: 'Forearm',
     submit: 'Add booking',
-    submitAndNotify: 'Add booking and message client',
   },
 } as const;

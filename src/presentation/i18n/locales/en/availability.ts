@@ -10,9 +10,9 @@ export const availability = {
   },
   granularity: {
     label: 'Slots start every',
-    30: '30 min',
-    60: '1 hour',
-    120: '2 hours',
+    min30: '30 min',
+    min60: '1 hour',
+    min120: '2 hours',
   },
   none: 'None',
   dayCount_one: '{{count}} day',

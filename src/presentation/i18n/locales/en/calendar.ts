@@ -75,19 +75,22 @@ export const calendar = {
       googleSteps: 'On the website: Other calendars, then From URL',
       outlook: 'Outlook',
       outlookSteps: 'Add calendar, then Subscribe from web',
-      delay: 'Calendars refresh in their own time, so a change can take a day to show.',
+      delay:
+        'Calendars refresh in their own time, so a change can take a day to show.',
     },
     replacement: {
       action: 'Replace link',
       title: 'Replace the link?',
-      message: 'The current link stops working straight away. You’ll need to subscribe again with the new one.',
+      message:
+        'The current link stops working straight away. You’ll need to subscribe again with the new one.',
       confirm: 'Replace',
       done: 'Link replaced',
     },
     revocation: {
       action: 'Turn off feed',
       title: 'Turn off the feed?',
-      message: 'The link stops working straight away, and subscribed calendars stop updating.',
+      message:
+        'The link stops working straight away, and subscribed calendars stop updating.',
       confirm: 'Turn off',
       done: 'Calendar feed turned off',
     },
