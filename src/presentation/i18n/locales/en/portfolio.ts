@@ -10,6 +10,7 @@ export const portfolio = {
     limitReached:
       'Your portfolio can hold {{max}} photos. Remove one to add another.',
     healed: 'Healed',
+    numbered: 'Photo {{position}}',
   },
   upload: {
     pendingCount_one: 'Uploading {{count}} photo',
@@ -41,10 +42,16 @@ export const portfolio = {
   },
   order: {
     title: 'Reorder photos',
-    subtitle: 'The first nine show first on your page',
+    subtitle: 'Clients see the top nine first',
     save: 'Save order',
     saved: 'Order saved',
     noCaption: 'No caption',
+    moveToStart: 'Move to the start',
+    moveToEnd: 'Move to the end',
+    dragHandle: 'Drag to move {{label}}',
+    moveUp: 'Move up',
+    moveDown: 'Move down',
+    moved: 'Moved to position {{position}} of {{total}}',
   },
   flash: {
     emptyTitle: 'Offer designs that are ready to go',
@@ -61,7 +68,7 @@ export const portfolio = {
     titlePlaceholder: 'Dagger and dahlias',
     size: 'Size',
     sizeUnit: 'cm',
-    sizeInvalid: 'Enter a size from 1 to 300.',
+    sizeInvalid: 'Enter a size from {{min}} to {{max}}.',
     price: 'Price',
     details: '{{sizeCm}} cm · {{duration}}',
     repeatability: 'How often will you tattoo it?',
