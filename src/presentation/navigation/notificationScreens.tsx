@@ -1,3 +1,5 @@
+import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { Stack } from './routes';
 
 export type NotificationRoutes = {
@@ -5,4 +7,12 @@ export type NotificationRoutes = {
   NotificationSettings: undefined;
 };
 
-export const notificationScreens = <Stack.Group>{null}</Stack.Group>;
+export const notificationScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Notifications" component={NotificationsScreen} />
+    <Stack.Screen
+      name="NotificationSettings"
+      component={NotificationSettingsScreen}
+    />
+  </Stack.Group>
+);

@@ -1,5 +1,13 @@
-import { infiniteQueryOptions, useInfiniteQuery } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  infiniteQueryOptions,
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
 import type { ApiClient } from '../../data/api/ApiClient';
+import type { Schema } from '../../domain/schema';
 import { useApi } from '../providers/dependencies';
 import { cursorPagination } from './pagination';
 import { queryKeys } from './queryKeys';
@@ -18,6 +26,37 @@ export function getMessagesQueryOptions(api: ApiClient, requestId: string) {
   });
 }
 
+/** Drops the older pages on unmount, because the next visit would refetch every cached page. */
 export function useMessagesQuery(requestId: string) {
+  const queryClient = useQueryClient();
+  useEffect(
+    () => () => {
+      queryClient.setQueryData<InfiniteData<unknown>>(
+        queryKeys.messages(requestId),
+        data =>
+          data && data.pages.length > 1
+            ? {
+                pages: data.pages.slice(0, 1),
+                pageParams: data.pageParams.slice(0, 1),
+              }
+            : undefined,
+      );
+    },
+    [queryClient, requestId],
+  );
   return useInfiniteQuery(getMessagesQueryOptions(useApi(), requestId));
+}
+
+/** Refetches instead of storing the response, which a socket event may already have superseded. */
+export function useRetryMessageMutation({ id, requestId }: Schema<'Message'>) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () =>
+      api.request('post', '/messages/{id}/retry', { path: { id } }),
+    onSettled: () =>
+      queryClient.invalidateQueries({
+        queryKey: queryKeys.messages(requestId),
+      }),
+  });
 }

@@ -7,16 +7,19 @@ export const chat = {
     emptyMessage:
       'Open a request to message the client. Their replies from WhatsApp and email arrive here.',
     openRequests: 'Go to requests',
-    ownPreview: 'You: {{text}}',
-    automatedPreview: 'Automated: {{text}}',
-    failedPreview: 'Not sent: {{text}}',
-    draftPreview: 'Draft: {{text}}',
+    preview: {
+      received: '{{text}}',
+      unread: '{{text}}',
+      own: 'You: {{text}}',
+      automated: 'Automated: {{text}}',
+      failed: 'Not sent: {{text}}',
+      draft: 'Draft: {{text}}',
+    },
   },
   thread: {
     emptyTitle: 'No messages yet',
     emptyMessage:
       'Your own phone number and email address stay private when you write here.',
-    loadOlder: 'Load older messages',
   },
   message: {
     photo: 'Photo',
@@ -29,8 +32,6 @@ export const chat = {
     sending: 'Sending',
     notSent: 'Not sent',
     interrupted: 'The app closed before this was sent.',
-    deleteTitle: 'Delete this message?',
-    deleteMessage: 'It’s removed from this phone and won’t be tried again.',
     state: {
       queued: 'Queued',
       sent: 'Sent',
@@ -65,16 +66,22 @@ export const chat = {
     shared: '{{time}} offered',
   },
   unreachable: {
-    optedOutTitle: '{{name}} has opted out',
-    optedOutMessage:
-      'Nothing is sent to them, reminders included, until they reply START.',
-    noContactTitle: 'No way to reach {{name}} yet',
-    noContactMessage:
-      'Add an email address or a WhatsApp number to message them from here.',
-    noConsentTitle: '{{name}} hasn’t agreed to WhatsApp',
-    noConsentMessage:
-      'Confirm that they’ve agreed in their details, or switch them to email.',
     openClient: 'Open client details',
+    optedOut: {
+      title: '{{name}} has opted out',
+      message:
+        'Nothing is sent to them, reminders included, until they reply START.',
+    },
+    noContact: {
+      title: 'No way to reach {{name}} yet',
+      message:
+        'Add an email address or a WhatsApp number to message them from here.',
+    },
+    noConsent: {
+      title: '{{name}} hasn’t agreed to WhatsApp',
+      message:
+        'Confirm that they’ve agreed in their details, or switch them to email.',
+    },
   },
   replyTemplates: {
     title: 'Saved replies',

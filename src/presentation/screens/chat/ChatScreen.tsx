@@ -1,0 +1,27 @@
+import { ChatFooter } from '../../components/chat/ChatFooter';
+import { ChatHeader } from '../../components/chat/ChatHeader';
+import { Thread } from '../../components/chat/Thread';
+import { QueryScreen } from '../../components/common/QueryScreen';
+import { Screen } from '../../components/common/Screen';
+import { t } from '../../i18n';
+import type { RouteProps } from '../../navigation/routes';
+import { useRequestQuery } from '../../queries/request';
+
+export function ChatScreen({ route }: RouteProps<'Chat'>) {
+  const query = useRequestQuery(route.params.requestId);
+  return (
+    <QueryScreen query={query} title={t('chat.title')} shape="fields">
+      {request => (
+        // A tapped notification can swap the request under the mounted screen.
+        <Screen
+          key={request.id}
+          header={<ChatHeader request={request} />}
+          footer={<ChatFooter request={request} />}
+          savedAt={query.dataUpdatedAt}
+        >
+          <Thread request={request} />
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}
