@@ -6,6 +6,6 @@ module.exports = {
   testTimeout: 60_000,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|expo|lucide-react-native))',
+    'node_modules/(?!(@?react-native|@react-navigation|@notifee|expo|lucide-react-native))',
   ],
 };
