@@ -1,7 +1,10 @@
 import type { Schema } from './schema';
 
 type Answer = Schema<'Answer'>;
-type BookingRequest = Schema<'BookingRequest'>;
+
+/** A whole request, or its list row while the rest is loading. */
+export type RequestContent = Schema<'RequestSummary'> &
+  Partial<Schema<'BookingRequest'>>;
 
 export interface Photo {
   imageUrl: string;
@@ -20,27 +23,49 @@ export function listAnswerPhotos(answer: Answer): Photo[] {
 }
 
 /** Returns the flash design, if any, and then every photo that the client attached. */
-export function listRequestPhotos(request: BookingRequest): Photo[] {
-  const photos = request.answers.flatMap(listAnswerPhotos);
-  return request.flashDesign ? [request.flashDesign, ...photos] : photos;
+export function listRequestPhotos({
+  answers,
+  flashDesign,
+  thumbnailUrl,
+}: RequestContent): Photo[] {
+  if (!answers) {
+    return thumbnailUrl ? [{ imageUrl: thumbnailUrl, thumbnailUrl }] : [];
+  }
+  const photos = answers.flatMap(listAnswerPhotos);
+  return flashDesign ? [flashDesign, ...photos] : photos;
 }
 
-export function findPresetAnswer(
-  answers: Answer[],
+/** Returns the answer to a predefined question as text, or an empty string. */
+export function getPresetText(
+  request: RequestContent,
   presetKey: Schema<'PresetKey'>,
-): Answer | undefined {
-  return answers.find(answer => answer.presetKey === presetKey);
+): string {
+  return (
+    request.answers?.find(answer => answer.presetKey === presetKey)
+      ?.displayValue ?? ''
+  );
 }
 
-export function isAllergyReported(text: string): boolean {
+function isAllergyReported(text: string): boolean {
   return !NO_ALLERGIES_PATTERN.test(text);
 }
 
 /** Returns the distinct allergies of the form answer and the client record. */
-export function listAllergies(request: BookingRequest): string[] {
+export function listAllergies(request: RequestContent): string[] {
   const texts = [
-    findPresetAnswer(request.answers, 'allergies')?.displayValue ?? '',
-    request.client.allergies,
+    getPresetText(request, 'allergies'),
+    request.client?.allergies ?? '',
   ];
-  return [...new Set(texts.map(text => text.trim()))].filter(isAllergyReported);
+  return [...new Set(texts)].filter(isAllergyReported);
+}
+
+/** Returns the answers without a dedicated view: custom ones, and an allergy answer that reports none. */
+export function listAdditionalAnswers({
+  answers = [],
+}: RequestContent): Answer[] {
+  return answers.filter(
+    ({ presetKey, displayValue }) =>
+      !presetKey ||
+      (presetKey === 'allergies' && !isAllergyReported(displayValue)),
+  );
 }

@@ -2,6 +2,7 @@ import { useFormikContext } from 'formik';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 import { string } from 'yup';
+import { MAX_MESSAGE_LENGTH } from '../../../domain/messageText';
 import { t } from '../../i18n';
 import { createTextSchema } from '../../validation/fieldSchemas';
 import { ReplyTemplateSheet } from '../chat/ReplyTemplateSheet';
@@ -21,7 +22,9 @@ export interface ClientMessageValues {
 export const clientMessageSchema = string().when('notifyClient', {
   is: true,
   then: () =>
-    createTextSchema(4000).required(t('requests.clientMessage.required')),
+    createTextSchema(MAX_MESSAGE_LENGTH).required(
+      t('requests.clientMessage.required'),
+    ),
 });
 
 export function toClientMessageInput({

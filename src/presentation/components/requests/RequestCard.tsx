@@ -1,12 +1,11 @@
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { formatMoney } from '../../../domain/money';
 import type { Schema } from '../../../domain/schema';
 import { t } from '../../i18n';
-import { formatAge } from '../../i18n/timeText';
-import { useWallClock } from '../../providers/profile';
+import { formatBudget, formatSize } from '../../i18n/requestText';
 import { spacing } from '../../theme';
+import { AgeText } from '../common/AgeText';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
@@ -17,6 +16,7 @@ import { StatusBadge } from './StatusBadge';
 
 interface Props extends Pick<ViewProps, 'role' | 'aria-checked'> {
   request: Schema<'RequestSummary'>;
+  variant?: 'solid' | 'selected';
   isStatusHidden?: boolean;
   accessory?: ReactNode;
   onPress(): void;
@@ -26,8 +26,8 @@ function listBadgeLabels(request: Schema<'RequestSummary'>): string[] {
   const { placement, sizeCm, budgetMinor, currency } = request;
   return [
     placement ?? '',
-    sizeCm === undefined ? '' : t('requests.size', { size: sizeCm }),
-    budgetMinor === undefined ? '' : formatMoney(budgetMinor, currency),
+    formatSize(sizeCm),
+    formatBudget(budgetMinor, currency),
     request.isFlash ? t('requests.flash') : '',
     request.isFirstTattoo ? t('requests.firstTattoo') : '',
   ].filter(Boolean);
@@ -39,7 +39,6 @@ export function RequestCard({
   accessory,
   ...cardProps
 }: Props) {
-  const clock = useWallClock();
   return (
     <Card {...cardProps} style={styles.card}>
       <Thumbnail
@@ -57,9 +56,7 @@ export function RequestCard({
               <Icon glyph={Star} color="gold" size={15} />
             </View>
           )}
-          <AppText variant="secondary" style={styles.age}>
-            {formatAge(clock, request.submittedAt)}
-          </AppText>
+          <AgeText instant={request.submittedAt} style={styles.age} />
           {request.hasUnreadMessages && <UnreadDot />}
         </View>
         {request.idea ? (

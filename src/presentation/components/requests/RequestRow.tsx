@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import type { Schema } from '../../../domain/schema';
+import { arePropsDeepEqual } from '../common/arePropsDeepEqual';
 import { RequestCard } from './RequestCard';
 
 interface Props {
@@ -21,4 +22,4 @@ export const RequestRow = memo(({ request, isStatusHidden }: Props) => {
       }
     />
   );
-});
+}, arePropsDeepEqual);

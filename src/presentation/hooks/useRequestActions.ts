@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Plus from 'lucide-react-native/icons/plus';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { Schema } from '../../domain/schema';
+import type { Glyph } from '../components/common/Icon';
+import { t } from '../i18n';
+import { useChangeRequestStatusMutation } from '../queries/request';
+import { useWithdrawOffer } from '../queries/slotOffers';
+import { requestConfirmation } from '../store/confirmationStore';
+import { showToast } from '../store/toastStore';
+
+interface ActionControl {
+  label: string;
+  icon: Glyph;
+  isDestructive?: boolean;
+  onPress(): void;
+}
+
+function confirmCompletion(
+  request: Schema<'BookingRequest'>,
+): Promise<boolean> {
+  const hasUpcomingAppointment = request.appointments.some(
+    ({ status, startAt }) =>
+      status === 'scheduled' && Date.parse(startAt) > Date.now(),
+  );
+  return requestConfirmation({
+    title: t('requests.completion.title'),
+    message: hasUpcomingAppointment
+      ? t('requests.completion.upcomingMessage')
+      : t('requests.completion.message'),
+    confirmLabel: t('requests.actions.complete'),
+    cancelLabel: t('requests.completion.keep'),
+    isDestructive: hasUpcomingAppointment,
+  });
+}
+
+/** Returns the control of every request action. `request.allowedActions` says which ones apply. */
+export function useRequestActions(request: Schema<'BookingRequest'>) {
+  const { id: requestId, openOffer } = request;
+  const navigation = useNavigation();
+  const statusMutation = useChangeRequestStatusMutation(requestId);
+  const withdrawal = useWithdrawOffer(requestId);
+
+  const changeStatus = (to: Schema<'RequestStatus'>) =>
+    statusMutation.mutate(
+      { to },
+      { onSuccess: () => showToast(t(`requests.history.status.${to}`)) },
+    );
+  const openSetAppointment = () =>
+    navigation.navigate('SetAppointment', { requestId });
+
+  const controls: Record<Schema<'RequestAction'>, ActionControl> = {
+    moveToConsultation: {
+      label: t('requests.actions.moveToConsultation'),
+      icon: MessagesSquare,
+      onPress: () => changeStatus('consultation'),
+    },
+    offerSlot: {
+      label: openOffer
+        ? t('requests.actions.offerOtherSlots')
+        : t('requests.actions.offerSlot'),
+      icon: CalendarPlus,
+      onPress: () => navigation.navigate('OfferSlot', { requestId }),
+    },
+    withdrawOffer: {
+      label: t('requests.actions.withdrawOffer'),
+      icon: Undo2,
+      onPress: () => openOffer && withdrawal.withdrawOffer(openOffer.id),
+    },
+    confirm: {
+      label: t('requests.actions.confirm'),
+      icon: CalendarCheck,
+      onPress: openSetAppointment,
+    },
+    addAppointment: {
+      label: t('requests.actions.addAppointment'),
+      icon: Plus,
+      onPress: openSetAppointment,
+    },
+    complete: {
+      label: t('requests.actions.complete'),
+      icon: CircleCheck,
+      onPress: async () => {
+        if (await confirmCompletion(request)) {
+          changeStatus('completed');
+        }
+      },
+    },
+    decline: {
+      label: t('requests.actions.decline'),
+      icon: CircleX,
+      isDestructive: true,
+      onPress: () =>
+        navigation.navigate('CloseRequest', { requestId, to: 'declined' }),
+    },
+    cancel: {
+      label: t('requests.actions.cancel'),
+      icon: CalendarX,
+      isDestructive: true,
+      onPress: () =>
+        navigation.navigate('CloseRequest', { requestId, to: 'cancelled' }),
+    },
+    sendMessage: {
+      label: t('requests.actions.sendMessage'),
+      icon: MessageCircle,
+      onPress: () => navigation.navigate('Chat', { requestId }),
+    },
+  };
+
+  return { controls, isBusy: statusMutation.isPending || withdrawal.isPending };
+}

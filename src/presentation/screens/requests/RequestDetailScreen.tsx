@@ -1,0 +1,64 @@
+import { useEffect } from 'react';
+import { AppointmentSection } from '../../components/appointments/AppointmentSection';
+import { QueryScreen } from '../../components/common/QueryScreen';
+import { ScrollContent } from '../../components/common/ScrollContent';
+import { Screen } from '../../components/common/Screen';
+import { BillingSection } from '../../components/deposits/BillingSection';
+import { OpenOfferCard } from '../../components/offers/OpenOfferCard';
+import { HealedPhotoSection } from '../../components/portfolio/HealedPhotoSection';
+import { ClientSection } from '../../components/requests/ClientSection';
+import { HistorySection } from '../../components/requests/HistorySection';
+import { PhotoMosaic } from '../../components/requests/PhotoMosaic';
+import { RequestAnswers } from '../../components/requests/RequestAnswers';
+import { RequestDetailFooter } from '../../components/requests/RequestDetailFooter';
+import { RequestDetailHeader } from '../../components/requests/RequestDetailHeader';
+import { StageBar } from '../../components/requests/StageBar';
+import { listRequestPhotos } from '../../../domain/requestContent';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { t } from '../../i18n';
+import type { RouteProps } from '../../navigation/routes';
+import { useMarkNotificationsReadMutation } from '../../queries/notifications';
+import { useRequestQuery } from '../../queries/request';
+import { useIsOffline } from '../../store/connectivityStore';
+
+export function RequestDetailScreen({ route }: RouteProps<'RequestDetail'>) {
+  const { requestId } = route.params;
+  const query = useRequestQuery(requestId);
+  const refreshControl = useRefreshControl(query.refetch);
+  const { mutate: markNotificationsRead } = useMarkNotificationsReadMutation();
+  const isOffline = useIsOffline();
+
+  useEffect(() => {
+    if (!isOffline) {
+      markNotificationsRead({ requestId });
+    }
+  }, [isOffline, markNotificationsRead, requestId]);
+
+  return (
+    <QueryScreen
+      query={query}
+      title={t('requests.detail.title')}
+      shape="detail"
+    >
+      {request => (
+        <Screen
+          header={<RequestDetailHeader request={request} />}
+          footer={<RequestDetailFooter request={request} />}
+          savedAt={query.dataUpdatedAt}
+        >
+          <ScrollContent refreshControl={refreshControl}>
+            <StageBar request={request} />
+            {request.openOffer && <OpenOfferCard offer={request.openOffer} />}
+            <PhotoMosaic photos={listRequestPhotos(request)} />
+            <RequestAnswers request={request} />
+            <AppointmentSection request={request} />
+            <BillingSection request={request} />
+            <HealedPhotoSection request={request} />
+            <ClientSection client={request.client} />
+            <HistorySection request={request} />
+          </ScrollContent>
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}
