@@ -45,6 +45,6 @@ export async function readStoredText(): Promise<string> {
   return entries.join('\n');
 }
 
-export function waitForStoredText(text: string): Promise<void> {
-  return waitFor(async () => expect(await readStoredText()).toContain(text));
+export async function waitForStoredText(text: string): Promise<void> {
+  await waitFor(async () => expect(await readStoredText()).toContain(text));
 }
