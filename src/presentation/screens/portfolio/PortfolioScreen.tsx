@@ -21,14 +21,15 @@ const TABS = ['items', 'flash'] as const;
 export function PortfolioScreen({ navigation }: RouteProps<'Portfolio'>) {
   const [selectedTab, setSelectedTab] =
     useState<(typeof TABS)[number]>('items');
-  const { data: items = [], dataUpdatedAt } = usePortfolioItemsQuery();
+  const itemsQuery = usePortfolioItemsQuery();
+  const items = itemsQuery.data ?? [];
   const { uploads, pendingCount, addPhotos, sendUpload, removeUpload } =
     usePortfolioUploads(items.length);
   const isItemsTab = selectedTab === 'items';
 
   return (
     <Screen
-      savedAt={dataUpdatedAt}
+      savedAt={itemsQuery.dataUpdatedAt}
       header={
         <Header
           title={t('portfolio.title')}
@@ -55,6 +56,7 @@ export function PortfolioScreen({ navigation }: RouteProps<'Portfolio'>) {
             }
             icon={Plus}
             isBusy={pendingCount > 0}
+            isDisabled={!itemsQuery.data}
             needsConnection
             onPress={addPhotos}
           />
