@@ -33,10 +33,10 @@ export function ReorderableCard({
   children,
 }: PropsWithChildren<Props>) {
   const moveActions = [
-    { name: 'moveUp', label: t('portfolio.order.moveUp'), toIndex: index - 1 },
+    { name: 'moveUp', label: t('common.reorder.moveUp'), toIndex: index - 1 },
     {
       name: 'moveDown',
-      label: t('portfolio.order.moveDown'),
+      label: t('common.reorder.moveDown'),
       toIndex: index + 1,
     },
   ].filter(({ toIndex }) => toIndex >= 0 && toIndex < itemCount);
@@ -46,7 +46,7 @@ export function ReorderableCard({
     if (action) {
       onMove(index, action.toIndex);
       AccessibilityInfo.announceForAccessibility(
-        t('portfolio.order.moved', {
+        t('common.reorder.moved', {
           position: action.toIndex + 1,
           total: itemCount,
         }),
@@ -59,7 +59,7 @@ export function ReorderableCard({
       <Touchable
         aria-hidden
         tabIndex={-1}
-        aria-label={t('portfolio.order.dragHandle', { label })}
+        aria-label={t('common.reorder.dragHandle', { label })}
         onPressIn={onDragStart}
         style={styles.handle}
       >

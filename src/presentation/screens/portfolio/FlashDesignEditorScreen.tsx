@@ -26,8 +26,7 @@ export function FlashDesignEditorScreen({
   route,
 }: RouteProps<'FlashDesignEditor'>) {
   const { design } = route.params;
-  const profile = useProfile();
-  const { currency } = design ?? profile;
+  const { currency } = useProfile();
   const [id] = useState(() => design?.id ?? generateId());
   const [imageFile, setImageFile] = useState<PickedFile>();
   const pickImages = usePickImages();

@@ -48,10 +48,6 @@ export const portfolio = {
     noCaption: 'No caption',
     moveToStart: 'Move to the start',
     moveToEnd: 'Move to the end',
-    dragHandle: 'Drag to move {{label}}',
-    moveUp: 'Move up',
-    moveDown: 'Move down',
-    moved: 'Moved to position {{position}} of {{total}}',
   },
   flash: {
     emptyTitle: 'Offer designs that are ready to go',
