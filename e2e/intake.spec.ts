@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { findText, openTab, pressButton } from './support/appActions';
+import { findText, pressButton } from './support/appActions';
 import { CLIENT_EMAIL } from './support/Artist';
 import type { DevServer } from './support/DevServer';
 import { expect, test } from './support/fixtures';
@@ -8,13 +8,9 @@ import {
   confirmWaitlistEntry,
   submitWaitlistForm,
 } from './support/publicPageActions';
+import { openIntake } from './support/studioActions';
 
 const UNCONFIRMED_EMAIL = 'lena@example.com';
-
-async function openIntake(page: Page): Promise<void> {
-  await openTab(page, 'Studio');
-  await pressButton(page, /Your books/);
-}
 
 async function saveIntakeMode(page: Page, name: RegExp): Promise<void> {
   await openIntake(page);

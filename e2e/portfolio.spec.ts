@@ -14,11 +14,7 @@ import {
   requestFlashDesign,
   submitHealedPhoto,
 } from './support/publicPageActions';
-
-async function openPortfolio(page: Page): Promise<void> {
-  await openTab(page, 'Studio');
-  await pressButton(page, /Portfolio and flash/);
-}
+import { openPortfolio } from './support/studioActions';
 
 /** Opens the public page, and returns the alternative text of each portfolio image. */
 async function listPublicCaptions(clientPage: Page, artist: Artist) {

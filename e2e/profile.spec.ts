@@ -1,20 +1,11 @@
 import type { Page } from '@playwright/test';
-import {
-  findText,
-  openTab,
-  pickFiles,
-  pressButton,
-} from './support/appActions';
+import { findText, pickFiles, pressButton } from './support/appActions';
 import { getArtworkPath } from './support/Artist';
 import { expect, test } from './support/fixtures';
 import { expectPageHeading } from './support/publicPageActions';
+import { openProfileEditor } from './support/studioActions';
 
 const BIO = 'Fine-line botanicals & <ornamental> blackwork.';
-
-async function openProfileEditor(page: Page): Promise<void> {
-  await openTab(page, 'Studio');
-  await pressButton(page, /Profile, FAQs and policies/);
-}
 
 async function saveProfile(page: Page): Promise<void> {
   await pressButton(page, 'Save profile');

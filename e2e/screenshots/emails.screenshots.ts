@@ -90,7 +90,7 @@ test('decline and deletion emails', async ({
 }) => {
   const booking = await createBooking(server, artist);
   await changeStatus(artist, booking.id, 'declined');
-  await captureEmail('decline', /DECLINE/);
+  await captureEmail('decline', /take/);
   await clientPage.goto(`${booking.url}/delete`);
   await pressButton(clientPage, 'Send me a code');
   await captureEmail('deletion-code', /Your code/);
