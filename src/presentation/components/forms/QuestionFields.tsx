@@ -1,0 +1,84 @@
+import { useFormikContext } from 'formik';
+import { StyleSheet } from 'react-native';
+import type { DraftQuestion, FormPurpose } from '../../../domain/formDraft';
+import {
+  isChoiceType,
+  listQuestionTypes,
+  normalizeQuestion,
+} from '../../../domain/question';
+import { t } from '../../i18n';
+import { sizes } from '../../theme';
+import { Card } from '../common/Card';
+import { ChipPicker } from '../common/ChipPicker';
+import { ListGroup } from '../common/ListGroup';
+import { ListRow } from '../common/ListRow';
+import { Section } from '../common/Section';
+import { TextField } from '../common/TextField';
+import { Toggle } from '../common/Toggle';
+import { OptionListField } from './OptionListField';
+import { QuestionPreview } from './QuestionPreview';
+
+/** The fields of the question in the surrounding form. A predefined question keeps its type. */
+export function QuestionFields({ purpose }: { purpose: FormPurpose }) {
+  const { values, errors, initialValues, setFieldValue } =
+    useFormikContext<DraftQuestion>();
+  const isCustom = values.kind === 'custom';
+  const question = normalizeQuestion(values);
+
+  return (
+    <>
+      <TextField
+        name="label"
+        label={t('forms.question.label')}
+        placeholder={t(`forms.question.example.${purpose}`)}
+        hint={isCustom ? undefined : t('forms.question.predefinedHint')}
+        autoFocus={initialValues.label === ''}
+        multiline
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        style={styles.label}
+      />
+      {isCustom && (
+        <ChipPicker
+          label={t('forms.question.type')}
+          options={listQuestionTypes(purpose).map(type => ({
+            value: type,
+            label: t(`forms.types.${type}`),
+          }))}
+          value={values.type}
+          error={errors.type}
+          onChange={type => setFieldValue('type', type)}
+        />
+      )}
+      {isChoiceType(values.type) && <OptionListField name="options" />}
+      <ListGroup>
+        <ListRow
+          title={t('forms.question.required')}
+          subtitle={t('forms.question.requiredHint')}
+          accessory={
+            <Toggle
+              label={t('forms.question.required')}
+              value={values.required}
+              onChange={isRequired => setFieldValue('required', isRequired)}
+            />
+          }
+        />
+      </ListGroup>
+      <Section title={t('forms.question.preview')}>
+        <Card variant="dashed">
+          <QuestionPreview
+            key={question.type}
+            question={{
+              ...question,
+              label: question.label || t('forms.question.untitled'),
+            }}
+          />
+        </Card>
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { minHeight: sizes.control },
+});
