@@ -18,6 +18,7 @@ func (c *offsetClock) Now() time.Time {
 	return time.UnixMicro(c.system.Now().UnixMicro() + c.offsetMicro.Load()).UTC()
 }
 
-func (c *offsetClock) setNow(now time.Time) {
+// Set moves the clock to now, from where it keeps running.
+func (c *offsetClock) Set(now time.Time) {
 	c.offsetMicro.Store(now.UnixMicro() - c.system.Now().UnixMicro())
 }

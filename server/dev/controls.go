@@ -49,7 +49,7 @@ func (d controls) setClock(c *gin.Context) {
 		api.WriteProblem(c, apperror.NewFieldError("now", "Give an RFC 3339 instant, such as 2027-06-07T08:00:00Z."))
 		return
 	}
-	d.clock.setNow(body.Now)
+	d.clock.Set(body.Now)
 	if err := d.app.RunJobsOnce(c.Request.Context()); err != nil {
 		api.WriteProblem(c, err)
 		return

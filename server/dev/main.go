@@ -1,5 +1,5 @@
 // Command dev runs the server for development. It has a default for every setting, fake channels,
-// a movable clock, and controls under /dev.
+// a movable clock, demo data, and controls under /dev.
 package main
 
 import (
@@ -57,7 +57,11 @@ func listenAndServe(parsed options) error {
 }
 
 func runServer(ctx context.Context, listener net.Listener, parsed options) (err error) {
-	settings, err := parseSettings(parsed.environment, listener.Addr())
+	localURL, err := buildLocalURL(listener.Addr())
+	if err != nil {
+		return err
+	}
+	settings, err := parseSettings(parsed.environment, localURL)
 	if err != nil {
 		return err
 	}
@@ -83,7 +87,13 @@ func runServer(ctx context.Context, listener net.Listener, parsed options) (err 
 	clientInbox.App = replica
 	replica.Services.Realtime.CheckOrigin = isSocketOriginAllowed
 
-	return replica.Serve(ctx, listener, newHandler(controls{app: replica, clock: businessClock, inbox: clientInbox}))
+	devControls := controls{app: replica, clock: businessClock, inbox: clientInbox}
+	hasDemoData, err := devControls.prepareDemoData(ctx, parsed.shouldLoadDemoData)
+	if err != nil {
+		return err
+	}
+	fmt.Println(formatBanner(settings.PublicURL, localURL, hasDemoData))
+	return replica.Serve(ctx, listener, newHandler(devControls))
 }
 
 func (o options) selectAccessLogger() *slog.Logger {

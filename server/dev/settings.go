@@ -14,20 +14,25 @@ const (
 	defaultDatabaseURL = "postgres://localhost:5432/needlebook_dev"
 )
 
-// parseSettings fills what environment omits with the defaults for a server on listenerAddr.
-func parseSettings(environment map[string]string, listenerAddr net.Addr) (config.Config, error) {
+// buildLocalURL returns the loopback URL of a server on listenerAddr.
+func buildLocalURL(listenerAddr net.Addr) (string, error) {
 	_, port, err := net.SplitHostPort(listenerAddr.String())
 	if err != nil {
-		return config.Config{}, fmt.Errorf("parse listener address %s: %w", listenerAddr, err)
+		return "", fmt.Errorf("parse listener address %s: %w", listenerAddr, err)
 	}
+	return "http://localhost:" + port, nil
+}
+
+// parseSettings fills what environment omits with the defaults for a server at localURL.
+func parseSettings(environment map[string]string, localURL string) (config.Config, error) {
 	merged := map[string]string{
 		"DATABASE_URL":             defaultDatabaseURL,
-		"PUBLIC_URL":               "http://localhost:" + port,
+		"PUBLIC_URL":               localURL,
 		"MEDIA_DIR":                filepath.Join(findModuleDirectory(), ".data", "media"),
 		"SECRET_KEY":               "dev-secret-key",
 		"MAIL_FROM_ADDRESS":        "hello@needlebook.test",
 		"MAIL_REPLY_ADDRESS":       "reply@needlebook.test",
-		"WHATSAPP_API_URL":         "http://localhost:" + port + "/dev/whatsapp",
+		"WHATSAPP_API_URL":         localURL + "/dev/whatsapp",
 		"WHATSAPP_PHONE_NUMBER_ID": "1234567890",
 		"WHATSAPP_ACCESS_TOKEN":    "dev-token",
 		"WHATSAPP_APP_SECRET":      "dev-app-secret",

@@ -52,6 +52,13 @@ func (i *Inbox) Send(ctx context.Context, envelope delivery.Envelope) (delivery.
 	return receipt, nil
 }
 
+// DiscardMessagesBefore removes the messages that are older than cutoff.
+func (i *Inbox) DiscardMessagesBefore(cutoff time.Time) {
+	i.mutex.Lock()
+	defer i.mutex.Unlock()
+	i.messages = slices.DeleteFunc(slices.Clone(i.messages), func(stored message) bool { return stored.CreatedAt.Before(cutoff) })
+}
+
 func (i *Inbox) appendMessage(added message) message {
 	added.ID = token.Generate()
 	added.HasImage = len(added.ImageJPEG) > 0

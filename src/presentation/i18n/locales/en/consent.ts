@@ -21,7 +21,7 @@ export const consent = {
   preview: {
     lead: 'It takes about two minutes.',
     textHeading: 'Please read, then sign',
-    name: 'Your full name',
+    name: 'Full name',
     signature: 'Draw your signature',
   },
   records: {
