@@ -75,16 +75,6 @@ export function removeQuestion(
   };
 }
 
-export function moveQuestion(
-  draft: FormDraft,
-  fromIndex: number,
-  toIndex: number,
-): FormDraft {
-  const questions = [...draft.questions];
-  questions.splice(toIndex, 0, ...questions.splice(fromIndex, 1));
-  return { ...draft, questions };
-}
-
 /** Returns the limit that one more question of `type` would exceed. */
 export function findExceededLimit(
   { questions }: FormDraft,

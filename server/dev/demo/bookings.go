@@ -124,7 +124,7 @@ func (s *script) addCancellations() {
 	s.submitRequest(s.resolveWorkday(-15, 12), submission{
 		name: "Sofia Berg", contact: "+493023125152", placement: "Ankle", sizeCm: "8",
 		idea: "A small lotus", artwork: []string{"lotus"},
-	}).setTime(s.resolveWorkday(-14, 9)).bookSlot(slot{9, 11, 2}).recordDeposit().
+	}).setTime(s.resolveWorkday(-14, 9)).bookSlot(slot{11, 11, 2}).recordDeposit().
 		setTime(s.resolveWorkday(-2, 18)).
 		receiveMessage("I’ve just found out I’m pregnant, so the lotus will have to wait!").
 		sendMessage("Congratulations, Sofia! I’ll send your deposit back today and keep the drawing for you.").

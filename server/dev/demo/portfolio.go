@@ -28,31 +28,21 @@ var flashDesigns = []struct {
 	{"sun", portfolio.FlashInput{Title: "Eclipse", SizeCm: 12, PriceMinor: 280_00, DurationMin: 120}},
 }
 
-func (s *script) createPortfolio(ctx context.Context) error {
+func (s *script) addPortfolio() {
 	// CreateItem inserts at the start of the portfolio.
 	for _, item := range slices.Backward(portfolioItems) {
-		imageIDs, err := s.storeArtwork(ctx, item.artwork)
-		if err != nil {
+		imageIDs := s.addUploads(item.artwork)
+		s.addSetupSteps(func(ctx context.Context) error {
+			patch := portfolio.ItemPatch{Caption: &item.caption, StyleTag: &item.styleTag, Placement: &item.placement}
+			_, err := s.Portfolio.CreateItem(ctx, s.artist.ID, portfolio.ItemInput{ImageID: imageIDs[0], ItemPatch: patch})
 			return err
-		}
-		patch := portfolio.ItemPatch{Caption: &item.caption, StyleTag: &item.styleTag, Placement: &item.placement}
-		if _, err := s.Portfolio.CreateItem(ctx, s.artist.ID, portfolio.ItemInput{ImageID: imageIDs[0], ItemPatch: patch}); err != nil {
-			return err
-		}
+		})
 	}
-	return nil
-}
-
-func (s *script) createFlashDesigns(ctx context.Context) error {
 	for _, design := range flashDesigns {
-		imageIDs, err := s.storeArtwork(ctx, design.artwork)
-		if err != nil {
+		design.input.ImageID = &s.addUploads(design.artwork)[0]
+		s.addSetupSteps(func(ctx context.Context) error {
+			_, err := s.Portfolio.CreateFlashDesign(ctx, s.artist.ID, design.input)
 			return err
-		}
-		design.input.ImageID = &imageIDs[0]
-		if _, err := s.Portfolio.CreateFlashDesign(ctx, s.artist.ID, design.input); err != nil {
-			return err
-		}
+		})
 	}
-	return nil
 }

@@ -47,11 +47,8 @@ func (r *requestScript) checkID(booked slot) *requestScript {
 }
 
 func (r *requestScript) submitHealedPhoto(note, artwork string) *requestScript {
+	imageIDs := r.addUploads(artwork)
 	return r.addRequestStep(func(ctx context.Context, request model.BookingRequest) error {
-		imageIDs, err := r.storeArtwork(ctx, artwork)
-		if err != nil {
-			return err
-		}
 		view, err := r.Bookings.GetClientView(ctx, request.PageToken)
 		if err != nil {
 			return err

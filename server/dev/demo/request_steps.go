@@ -29,7 +29,8 @@ type requestScript struct {
 
 func (s *script) submitRequest(at time.Time, input submission) *requestScript {
 	requestID := database.NewID()
-	s.addStep(at, func(ctx context.Context) error { return s.postSubmission(ctx, requestID, input) })
+	imageIDs := s.addUploads(input.artwork...)
+	s.addStep(at, func(ctx context.Context) error { return s.postSubmission(ctx, requestID, input, imageIDs) })
 	return &requestScript{script: s, requestID: requestID, submission: input, nextStepAt: at.Add(stepInterval)}
 }
 
@@ -114,11 +115,8 @@ func (r *requestScript) answerThread(ctx context.Context, request model.BookingR
 
 // receiveMessage leaves the thread unread until the next sendMessage.
 func (r *requestScript) receiveMessage(body string, artwork ...string) *requestScript {
+	imageIDs := r.addUploads(artwork...)
 	return r.addRequestStep(func(ctx context.Context, request model.BookingRequest) error {
-		imageIDs, err := r.storeArtwork(ctx, artwork...)
-		if err != nil {
-			return err
-		}
 		return r.replica.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 			return r.Chats.Receive(tx, chat.Incoming{Request: request, Channel: r.submission.getChannel(), Body: body, ImageIDs: imageIDs})
 		})

@@ -19,8 +19,9 @@ type script struct {
 	replica *app.App
 	clock   Clock
 	// now is the end of the script, in the time zone of the artist.
-	now   time.Time
-	steps []step
+	now     time.Time
+	steps   []step
+	uploads []upload
 
 	// The steps of addStudio set these.
 	artist      model.Artist

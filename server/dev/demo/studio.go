@@ -39,19 +39,30 @@ var replyTemplates = []model.ReplyTemplate{
 }
 
 func (s *script) addStudio() {
-	for _, run := range []func(context.Context) error{
-		s.createAccount, s.completeProfile, s.saveBookingForm, s.enableConsentForm,
-		s.createReplyTemplates, s.createPortfolio, s.createFlashDesigns,
-	} {
-		s.addStep(s.resolveWorkday(-70, 9), run)
-	}
+	avatarIDs := s.addUploads("sun")
+	s.addSetupSteps(
+		s.createAccount,
+		s.storeUploads,
+		func(ctx context.Context) error { return s.completeProfile(ctx, avatarIDs[0]) },
+		s.saveBookingForm,
+		s.enableConsentForm,
+		s.createReplyTemplates,
+	)
+	s.addPortfolio()
 	s.addBlock("Supply delivery", s.resolveWorkday(0, 12), s.resolveWorkday(0, 13))
 	s.addBlock("Drawing time", s.resolveWorkday(7, 10), s.resolveWorkday(7, 13))
 	s.addBlock("Guest spot in Lisbon", s.resolveWorkday(16, 0), s.resolveWorkday(18, 0).AddDate(0, 0, 1))
 }
 
+// addSetupSteps adds steps that run in the given order, before the first request.
+func (s *script) addSetupSteps(runs ...func(context.Context) error) {
+	for _, run := range runs {
+		s.addStep(s.resolveWorkday(-70, 9), run)
+	}
+}
+
 func (s *script) addBlock(note string, startAt, endAt time.Time) {
-	s.addStep(s.resolveWorkday(-20, 9), func(ctx context.Context) error {
+	s.addSetupSteps(func(ctx context.Context) error {
 		input := availability.BlockInput{Interval: availability.Interval{StartAt: startAt, EndAt: endAt}, Note: note}
 		_, err := s.Availability.CreateBlock(ctx, s.artist.ID, nil, input)
 		return err
@@ -74,14 +85,10 @@ func (s *script) createAccount(ctx context.Context) error {
 	return err
 }
 
-func (s *script) completeProfile(ctx context.Context) error {
-	imageIDs, err := s.storeArtwork(ctx, "sun")
-	if err != nil {
-		return err
-	}
+func (s *script) completeProfile(ctx context.Context, avatarID uuid.UUID) error {
 	profile, err := s.Artists.UpdateProfile(ctx, s.artist.ID, artist.Patch{
 		Bio:                 new("Fine-line botanicals and ornamental blackwork, drawn for the body that will wear them."),
-		AvatarImageID:       &uuid.NullUUID{UUID: imageIDs[0], Valid: true},
+		AvatarImageID:       &uuid.NullUUID{UUID: avatarID, Valid: true},
 		StyleTags:           &[]string{"Fine line", "Botanical", "Dotwork"},
 		Faqs:                &faqs,
 		Policies:            new(policies),

@@ -70,11 +70,7 @@ func formatYesNo(isYes bool) string {
 	return "no"
 }
 
-func (s *script) postSubmission(ctx context.Context, requestID uuid.UUID, input submission) error {
-	imageIDs, err := s.storeArtwork(ctx, input.artwork...)
-	if err != nil {
-		return err
-	}
+func (s *script) postSubmission(ctx context.Context, requestID uuid.UUID, input submission, imageIDs []uuid.UUID) error {
 	posted := booking.Submission{
 		ID:               requestID,
 		FormVersion:      s.bookingForm,

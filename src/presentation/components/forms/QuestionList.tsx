@@ -4,19 +4,17 @@ import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
-import {
-  type DraftQuestion,
-  type FormDraft,
-  moveQuestion,
-} from '../../../domain/formDraft';
+import type { DraftQuestion, FormDraft } from '../../../domain/formDraft';
+import { moveItem } from '../../../domain/listOrder';
 import { t } from '../../i18n';
 import { storeFormDraft } from '../../store/formDraftStore';
 import { spacing } from '../../theme';
 import { EmptyState } from '../common/EmptyState';
-import { QuestionCard } from './QuestionCard';
-
-/** The vertical travel that starts a drag. Without it, the list would take the iOS back swipe. */
-const DRAG_ACTIVATION_DISTANCE = 8;
+import {
+  DRAG_ACTIVATION_DISTANCE,
+  ReorderableCard,
+} from '../common/ReorderableCard';
+import { QuestionSummary } from './QuestionSummary';
 
 interface Props {
   draft: FormDraft;
@@ -31,7 +29,10 @@ export function QuestionList({ draft, header }: Props) {
   const previousCountRef = useRef(questionCount);
 
   function storeMove(fromIndex: number, toIndex: number): void {
-    storeFormDraft(moveQuestion(draft, fromIndex, toIndex));
+    storeFormDraft({
+      ...draft,
+      questions: moveItem(draft.questions, fromIndex, toIndex),
+    });
   }
 
   function scrollToAddedQuestion(): void {
@@ -67,16 +68,19 @@ export function QuestionList({ draft, header }: Props) {
         />
       }
       renderItem={({ item, drag, isActive }) => (
-        <QuestionCard
-          draft={draft}
-          question={item}
+        <ReorderableCard
+          label={item.label}
+          index={draft.questions.indexOf(item)}
+          itemCount={questionCount}
           isDragging={isActive}
           onDragStart={drag}
           onMove={storeMove}
           onPress={() =>
             navigation.navigate('QuestionEditor', { draft, question: item })
           }
-        />
+        >
+          <QuestionSummary question={item} purpose={draft.purpose} />
+        </ReorderableCard>
       )}
     />
   );

@@ -11,10 +11,6 @@ export const forms = {
     save: 'Save form',
     emptyTitle: 'No questions yet',
     emptyMessage: 'Add whatever you need to know from a client.',
-    dragHandle: 'Drag to move {{label}}',
-    moveUp: 'Move up',
-    moveDown: 'Move down',
-    moved: 'Moved to position {{position}} of {{total}}',
   },
   library: {
     title: 'Predefined questions',
