@@ -1,7 +1,12 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import type { LocalDate } from '../../domain/WallClock';
 import { useApi } from '../providers/dependencies';
 import { cursorPagination } from './pagination';
 import { queryKeys } from './queryKeys';
+
+function getYearMonth(date: LocalDate): string {
+  return date.slice(0, 'YYYY-MM'.length);
+}
 
 export function useOutstandingDepositsQuery() {
   const api = useApi();
@@ -13,8 +18,9 @@ export function useOutstandingDepositsQuery() {
   });
 }
 
-/** `month` is YYYY-MM. */
-export function usePaymentsQuery(month: string) {
+/** Lists the ledger of the month that contains `date`. */
+export function usePaymentsQuery(date: LocalDate) {
+  const month = getYearMonth(date);
   const api = useApi();
   return useInfiniteQuery({
     ...cursorPagination,
@@ -24,8 +30,9 @@ export function usePaymentsQuery(month: string) {
   });
 }
 
-/** `month` is YYYY-MM. */
-export function usePaymentTotalsQuery(month: string) {
+/** Totals the month that contains `date`, by currency. */
+export function usePaymentTotalsQuery(date: LocalDate) {
+  const month = getYearMonth(date);
   const api = useApi();
   return useQuery({
     queryKey: [...queryKeys.deposits, 'totals', month],

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
@@ -18,7 +19,7 @@ import { Button } from '../common/Button';
 type Props = Pick<
   Schema<'Deposit'>,
   'requestId' | 'clientName' | 'outstandingMinor' | 'currency' | 'canRemind'
->;
+> & { canCancel: boolean };
 
 /** The actions on a due or overdue deposit. Key it by `outstandingMinor`: one mount records one payment. */
 export function DepositActions({
@@ -27,7 +28,9 @@ export function DepositActions({
   outstandingMinor,
   currency,
   canRemind,
+  canCancel,
 }: Props) {
+  const navigation = useNavigation();
   const [paymentId] = useState(generateId);
   const [reminderId, setReminderId] = useState(generateId);
   const recordPayment = useRecordPaymentMutation(requestId);
@@ -79,6 +82,19 @@ export function DepositActions({
         onPress={remindClient}
         style={styles.action}
       />
+      {canCancel && (
+        <Button
+          label={t('common.cancel')}
+          accessibilityLabel={t('deposits.actions.cancelBooking', textValues)}
+          variant="danger"
+          isCompact
+          needsConnection
+          onPress={() =>
+            navigation.navigate('CloseRequest', { requestId, to: 'cancelled' })
+          }
+          style={styles.action}
+        />
+      )}
     </View>
   );
 }

@@ -69,6 +69,7 @@ export function DepositStatus({
             outstandingMinor={outstandingMinor}
             currency={currency}
             canRemind={request.allowedActions.includes('sendMessage')}
+            canCancel={depositState === 'overdue'}
           />
         </View>
       )}

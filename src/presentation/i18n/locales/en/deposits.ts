@@ -106,10 +106,10 @@ export const deposits = {
     received: 'Received',
     refunded: 'Refunded',
     forfeited: 'Forfeited',
-    receivedInMonth: 'In {{month}}',
+    receivedInMonth: 'Paid in {{month}}',
   },
   outstanding: {
-    appointment: 'Sitting {{date}}',
+    appointment: 'Booked for {{date}}',
     emptyTitle: 'No deposits to collect',
     emptyMessage:
       'Add a deposit to an offer or a booking, and it waits here until it’s paid.',
