@@ -1,5 +1,6 @@
 import {
   keepPreviousData,
+  type QueryClient,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -73,6 +74,20 @@ export function useUpdateClientMutation(clientId: string) {
   });
 }
 
+/** Removes the cached client, requests and threads, which would otherwise stay on the phone. */
+function evictClient(queryClient: QueryClient, clientId: string): void {
+  queryClient.removeQueries({ queryKey: getClientKey(clientId) });
+  const cachedRequests = queryClient.getQueriesData<Schema<'BookingRequest'>>({
+    queryKey: ['request'],
+  });
+  for (const [queryKey, request] of cachedRequests) {
+    if (request?.clientId === clientId) {
+      queryClient.removeQueries({ queryKey });
+      queryClient.removeQueries({ queryKey: queryKeys.messages(request.id) });
+    }
+  }
+}
+
 export function useDeleteClientMutation(clientId: string) {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -80,7 +95,7 @@ export function useDeleteClientMutation(clientId: string) {
     mutationFn: () =>
       api.request('delete', '/clients/{id}', { path: { id: clientId } }),
     onSuccess() {
-      queryClient.removeQueries({ queryKey: getClientKey(clientId) });
+      evictClient(queryClient, clientId);
       [
         queryKeys.consentRecords,
         queryKeys.notifications,

@@ -4,6 +4,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Header } from '../../components/common/Header';
@@ -54,11 +55,13 @@ export function ImportScreen({ navigation }: RouteProps<'Import'>) {
       footer={
         <>
           {errorMessage !== '' && (
-            <Notice
-              isWarning
-              title={t('imports.intro.failedTitle')}
-              message={errorMessage}
-            />
+            <View accessible role="alert" aria-live="polite">
+              <Notice
+                isWarning
+                title={t('imports.intro.failedTitle')}
+                message={errorMessage}
+              />
+            </View>
           )}
           <Button
             label={
