@@ -1,12 +1,10 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { flattenPages } from '../../queries/pagination';
 import type { useRequestListQuery } from '../../queries/requestList';
-import { spacing } from '../../theme';
 import { Button } from '../common/Button';
+import { InlineQueryFallback } from '../common/InlineQueryFallback';
 import { Notice } from '../common/Notice';
-import { QueryFallback } from '../common/QueryFallback';
 import { Section } from '../common/Section';
 import { RequestRow } from '../requests/RequestRow';
 
@@ -19,11 +17,7 @@ export function ClientHistorySection({
 
   return (
     <Section title={t('clients.detail.history')}>
-      {!query.data && (
-        <View style={styles.fallback}>
-          <QueryFallback query={query} shape="rows" />
-        </View>
-      )}
+      {!query.data && <InlineQueryFallback query={query} />}
       {query.data && requests.length === 0 && (
         <Notice icon={Calendar} message={t('clients.detail.emptyHistory')} />
       )}
@@ -42,8 +36,3 @@ export function ClientHistorySection({
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  // The fallback has its own gutters, and its skeleton fills the height that it is given.
-  fallback: { minHeight: 98, marginHorizontal: -spacing.gutter },
-});

@@ -1,6 +1,4 @@
 import { useFormikContext } from 'formik';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,10 +6,8 @@ import { formatMoney } from '../../../domain/money';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { type PricingValues, toPricing } from '../../validation/pricingForm';
-import { Icon } from '../common/Icon';
+import { DisclosureRow } from '../common/DisclosureRow';
 import { ListGroup } from '../common/ListGroup';
-import { ListRow } from '../common/ListRow';
-import { Touchable } from '../common/Touchable';
 import { PricingInputs } from './PricingInputs';
 
 function formatSummary(values: PricingValues, currency: string): string {
@@ -36,23 +32,13 @@ export function PricingFields({ currency }: { currency: string }) {
 
   return (
     <ListGroup>
-      <Touchable
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-      >
-        <ListRow
-          icon={Wallet}
-          title={t('deposits.pricing.title')}
-          value={isExpanded ? undefined : formatSummary(values, currency)}
-          accessory={
-            <Icon
-              glyph={isExpanded ? ChevronUp : ChevronDown}
-              color="textSecondary"
-              size={18}
-            />
-          }
-        />
-      </Touchable>
+      <DisclosureRow
+        icon={Wallet}
+        title={t('deposits.pricing.title')}
+        value={isExpanded ? undefined : formatSummary(values, currency)}
+        isExpanded={isExpanded}
+        onToggle={() => setIsExpanded(!isExpanded)}
+      />
       {isExpanded && (
         <View style={styles.inputs}>
           <PricingInputs currency={currency} />

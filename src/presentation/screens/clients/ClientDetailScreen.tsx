@@ -1,6 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { isAllergyReported } from '../../../domain/requestContent';
 import { ClientContactSection } from '../../components/clients/ClientContactSection';
 import { ClientHistorySection } from '../../components/clients/ClientHistorySection';
 import { ClientMenuButton } from '../../components/clients/ClientMenuButton';
@@ -52,7 +51,7 @@ export function ClientDetailScreen({
         >
           <ScrollContent refreshControl={refreshControl}>
             <ClientSummaryCard client={client} />
-            {isAllergyReported(client.allergies) && (
+            {client.allergies !== '' && (
               <Notice
                 isWarning
                 title={t('clients.allergies')}
