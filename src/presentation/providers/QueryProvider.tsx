@@ -53,6 +53,8 @@ export function QueryProvider({ children }: PropsWithChildren) {
     () =>
       subscribeToSignOut(() => {
         queryClient.clear();
+        // Clearing starts a save of the queries that it has not yet removed, and this cancels it.
+        Promise.resolve(queryPersister.removeClient()).catch(showError);
         setQueryClient(createQueryClient());
       }),
     [queryClient],
