@@ -1,6 +1,12 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
+// The headless shell opens a page with a fraction of the work of the full browser.
+const chromiumPath =
+  process.env.CHROMIUM_PATH ??
+  which.sync('chromium-headless-shell', { nothrow: true }) ??
+  which.sync('chromium');
+
 export default defineConfig({
   outputDir: 'build/playwright',
   globalSetup: './e2e/support/globalSetup.ts',
@@ -17,7 +23,7 @@ export default defineConfig({
     permissions: ['clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      executablePath: chromiumPath,
     },
   },
   projects: [
