@@ -41,6 +41,7 @@ export const bookingListKeys = [
   queryKeys.blocks,
   queryKeys.chats,
   queryKeys.clients,
+  queryKeys.consentRecords,
   queryKeys.deposits,
   queryKeys.flashDesigns,
   queryKeys.requestCounts,
