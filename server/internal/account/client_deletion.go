@@ -6,25 +6,20 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
-	"needlebook/server/internal/apperror"
 	"needlebook/server/internal/artist"
+	"needlebook/server/internal/database"
+	"needlebook/server/internal/importer"
 	"needlebook/server/internal/model"
 	"needlebook/server/internal/realtime"
 )
 
-var lockForUpdate = clause.Locking{Strength: clause.LockingStrengthUpdate}
-
 // DeleteClient erases a client of an artist with all requests, consent records and files. The
 // ledger keeps its amounts. The client is not messaged.
 func (s *Service) DeleteClient(ctx context.Context, artistID, clientID uuid.UUID) error {
-	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if _, err := artist.Lock(tx, artistID); err != nil {
-			return err
-		}
+	return artist.RunLocked(s.DB.WithContext(ctx), artistID, func(tx *gorm.DB, _ model.Artist) error {
 		var requests []model.BookingRequest
-		if err := tx.Clauses(lockForUpdate).Order("id").Find(&requests, "artist_id = ? AND client_id = ?", artistID, clientID).Error; err != nil {
+		if err := tx.Clauses(database.ForUpdate).Order("id").Find(&requests, "artist_id = ? AND client_id = ?", artistID, clientID).Error; err != nil {
 			return fmt.Errorf("lock requests of client %s: %w", clientID, err)
 		}
 		for _, request := range requests {
@@ -32,14 +27,10 @@ func (s *Service) DeleteClient(ctx context.Context, artistID, clientID uuid.UUID
 				return err
 			}
 		}
-		result := tx.Delete(&model.Client{}, "artist_id = ? AND id = ?", artistID, clientID)
-		if result.Error != nil {
-			return fmt.Errorf("delete client %s: %w", clientID, result.Error)
+		if err := database.DeleteOwned[model.Client](tx, artistID, clientID); err != nil {
+			return err
 		}
-		if result.RowsAffected == 0 {
-			return apperror.ErrNotFound
-		}
-		return nil
+		return importer.EraseFiles(tx, artistID)
 	})
 }
 

@@ -92,3 +92,18 @@ func TestDeleteClient_DoesNotFindClientOfAnotherArtist(t *testing.T) {
 
 	assert.Equal(t, "Maya Okafor", artist.GetRequest(request.ID).ClientName)
 }
+
+func TestClientDeletion_ErasesImportUpload(t *testing.T) {
+	t.Parallel()
+	artist := testserver.Start(t).CreateArtist()
+	for name, deleteData := range map[string]func(contract.BookingRequest) testserver.Response{
+		"by artist": func(request contract.BookingRequest) testserver.Response { return deleteClient(artist, request) },
+		"by client": func(request contract.BookingRequest) testserver.Response { return eraseRequest(artist.Server, request) },
+	} {
+		upload := artist.UploadImport("Name,Email\nMaya Okafor," + clientEmail)
+
+		deleteData(artist.CreateRequest(testserver.RequestOptions{Email: clientEmail}))
+
+		assert.Equal(t, "We no longer have this file. Please choose it again.", upload.PostOptions("commit", nil).DecodeProblem().Detail, name)
+	}
+}

@@ -47,7 +47,7 @@ func TestRequestDeletion_RemovesEveryPageAtOnce(t *testing.T) {
 		"/offers/" + artist.OfferSlots(request.ID, 60, appointmentStart).Token,
 		"/bookings/" + server.LoadRequestRow(request.ID).PageToken,
 		*testserver.Decode[contract.CalendarFeed](artist.Post("/calendar-feed", nil)).URL,
-		createFlashDesign(artist).ImageURL,
+		artist.CreateFlashDesign(nil).ImageURL,
 	}
 	for _, target := range targets {
 		server.GetPage(target).RequireStatus(http.StatusOK)

@@ -33,7 +33,7 @@ func (e erasedRequest) buildNotification() notification.Input {
 }
 
 func (e erasedRequest) describeBooking() string {
-	formatter := display.TimeFormatter{Timezone: e.artist.Timezone, ClockFormat: e.artist.ClockFormat}
+	formatter := display.NewArtistFormatter(e.artist)
 	if len(e.upcomingAppointments) == 0 {
 		return "Their request from " + formatter.FormatDate(e.request.SubmittedAt) + " has been erased."
 	}

@@ -37,18 +37,12 @@ func createConfirmedRequest(artist *testserver.Artist) contract.BookingRequest {
 	return artist.ConfirmRequest(artist.CreateRequest(testserver.RequestOptions{}).ID, appointmentStart, 60)
 }
 
-func createFlashDesign(artist *testserver.Artist) contract.FlashDesign {
-	return testserver.Decode[contract.FlashDesign](artist.Post("/flash-designs", testserver.JSON{
-		"imageId": artist.UploadImage().ID, "title": "Moth", "sizeCm": 10, "priceMinor": 20000, "durationMin": 60, "isRepeatable": false,
-	}))
-}
-
 // fillArtistTables gives artist a row in every table, and returns the confirmed request of Maya
 // Okafor, which holds a one-off design, a photo, a payment of 4000 and a consent record.
 func fillArtistTables(t *testing.T, artist *testserver.Artist) contract.BookingRequest {
 	t.Helper()
 	server := artist.Server
-	request := artist.CreateRequest(testserver.RequestOptions{FlashDesignID: new(createFlashDesign(artist).ID)})
+	request := artist.CreateRequest(testserver.RequestOptions{FlashDesignID: new(artist.CreateFlashDesign(nil).ID)})
 	artist.OfferSlots(request.ID, 60, appointmentStart)
 	request = artist.ConfirmRequest(request.ID, appointmentStart, 60)
 

@@ -13,7 +13,9 @@ import (
 	"needlebook/server/internal/artist"
 	"needlebook/server/internal/booking"
 	"needlebook/server/internal/client"
+	"needlebook/server/internal/database"
 	"needlebook/server/internal/delivery"
+	"needlebook/server/internal/importer"
 	"needlebook/server/internal/model"
 	"needlebook/server/internal/onetimecode"
 )
@@ -69,6 +71,9 @@ func (s *Service) EraseRequest(ctx context.Context, artistID, requestID uuid.UUI
 		if err := deleteClientWithoutRequests(tx, erased.request.ClientID); err != nil {
 			return err
 		}
+		if err := importer.EraseFiles(tx, artistID); err != nil {
+			return err
+		}
 		return s.Notifications.Notify(tx, erased.buildNotification())
 	})
 }
@@ -77,7 +82,7 @@ func (s *Service) lockRequestForErasure(tx *gorm.DB, artistID, requestID uuid.UU
 	if erased.artist, err = artist.Lock(tx, artistID); err != nil {
 		return erased, err
 	}
-	if err := tx.Clauses(lockForUpdate).Take(&erased.request, "artist_id = ? AND id = ?", artistID, requestID).Error; err != nil {
+	if err := tx.Clauses(database.ForUpdate).Take(&erased.request, "artist_id = ? AND id = ?", artistID, requestID).Error; err != nil {
 		return erased, fmt.Errorf("lock request %s: %w", requestID, err)
 	}
 	err = tx.Scopes(s.matchUpcomingAppointments).Order("start_at").Find(&erased.upcomingAppointments, "request_id = ?", requestID).Error
@@ -90,7 +95,7 @@ func (s *Service) lockRequestForErasure(tx *gorm.DB, artistID, requestID uuid.UU
 func deleteClientWithoutRequests(tx *gorm.DB, clientID uuid.UUID) error {
 	// The lock waits for a submission in progress, so that the next statement sees its request.
 	var locked model.Client
-	if err := tx.Clauses(lockForUpdate).Take(&locked, "id = ?", clientID).Error; err != nil {
+	if err := tx.Clauses(database.ForUpdate).Take(&locked, "id = ?", clientID).Error; err != nil {
 		return fmt.Errorf("lock client %s: %w", clientID, err)
 	}
 	if err := tx.Where("NOT EXISTS (SELECT FROM booking_requests WHERE client_id = ?)", clientID).Delete(&locked).Error; err != nil {

@@ -34,10 +34,6 @@ func eraseRequest(server *testserver.Server, request contract.BookingRequest) te
 	return server.GetPage(confirmErasure(server, request, code).RequireStatus(http.StatusSeeOther).Header.Get("Location"))
 }
 
-func getLatestNotification(artist *testserver.Artist) contract.Notification {
-	return testserver.Decode[contract.NotificationPage](artist.Get("/notifications")).Items[0]
-}
-
 func TestErasurePages_SendNoCodeOnGet(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
@@ -101,7 +97,7 @@ func TestEraseRequest_TellsArtistOfAppointmentAndConsentRecord(t *testing.T) {
 	eraseRequest(server, fillArtistTables(t, artist))
 
 	assert.Equal(t, "Their appointment on Mon 7 Jun at 10:00 is cancelled. "+
-		"1 signed consent form will be erased in 30 days, so print what you need to keep.", getLatestNotification(artist).Body)
+		"1 signed consent form will be erased in 30 days, so print what you need to keep.", artist.ListNotifications()[0].Body)
 }
 
 func TestEraseRequest_TellsArtistOfUnbookedRequest(t *testing.T) {
@@ -111,7 +107,7 @@ func TestEraseRequest_TellsArtistOfUnbookedRequest(t *testing.T) {
 
 	eraseRequest(server, artist.CreateRequest(testserver.RequestOptions{}))
 
-	assert.Equal(t, "Their request from Tue 1 Jun has been erased.", getLatestNotification(artist).Body)
+	assert.Equal(t, "Their request from Tue 1 Jun has been erased.", artist.ListNotifications()[0].Body)
 }
 
 func TestEraseRequest_RefusesCodeOfAnotherRequest(t *testing.T) {

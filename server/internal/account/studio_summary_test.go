@@ -25,7 +25,7 @@ func TestStudioSummary_FollowsChangesOfArtist(t *testing.T) {
 	server := testserver.Start(t)
 	artist := server.CreateArtist()
 	fillArtistTables(t, artist)
-	artist.Delete("/flash-designs/" + createFlashDesign(artist).ID.String()).RequireStatus(http.StatusNoContent)
+	artist.Delete("/flash-designs/" + artist.CreateFlashDesign(nil).ID.String()).RequireStatus(http.StatusNoContent)
 	artist.Put("/automations/week", testserver.JSON{"enabled": false, "template": "See you soon."}).RequireStatus(http.StatusOK)
 	artist.Put("/availability", testserver.JSON{
 		"rules": []contract.AvailabilityRule{{Weekday: 2, StartMin: 600, EndMin: 1080}}, "granularityMin": 60, "minNoticeDays": 2, "horizonDays": 90,

@@ -16,7 +16,7 @@ var errMalformedRequest = apperror.New(apperror.CodeMalformedRequest, "The reque
 func WriteProblem(c *gin.Context, err error) {
 	refusal := apperror.Classify(err)
 	status := refusal.Code.HTTPStatus()
-	if status >= http.StatusInternalServerError && c.Request.Context().Err() == nil {
+	if apperror.IsServerFault(err) && c.Request.Context().Err() == nil {
 		slog.ErrorContext(c.Request.Context(), "operation failed", "route", c.FullPath(), "error", err)
 	}
 

@@ -78,7 +78,7 @@ func (s *Server) encodeProfile(profile artist.Profile) contract.Profile {
 		Faqs:                mapSlice(profile.Faqs, encodeFaq),
 		Policies:            profile.Policies,
 		Published:           profile.Published,
-		PublicURL:           s.Artists.Links.ProfileURL(profile.Handle),
+		PublicURL:           s.Artists.Links.BuildProfileURL(profile.Handle),
 		StudioAddress:       profile.StudioAddress,
 		Currency:            profile.Currency,
 		ClockFormat:         contract.ClockFormat(profile.ClockFormat),

@@ -14,7 +14,8 @@ import (
 )
 
 const (
-	maxJSONBodyBytes = 1 << 20
+	maxFieldErrorCount = 100
+	maxJSONBodyBytes   = 1 << 20
 	// maxUploadBodyBytes is a 10 MB file and its multipart framing.
 	maxUploadBodyBytes = 10<<20 + 16<<10
 )
@@ -75,7 +76,7 @@ func validateRequest(c *gin.Context, route *routers.Route) error {
 		},
 	})
 	if err == nil {
-		return nil
+		return validateStorableText(c.Request, body != nil && !isUpload)
 	}
 
 	// The text of err quotes the submitted values, passwords too, so err itself goes no further.
@@ -83,7 +84,7 @@ func validateRequest(c *gin.Context, route *routers.Route) error {
 		return sizeErr
 	}
 	if fields := collectFieldErrors(err, nil); len(fields) > 0 {
-		return apperror.NewValidationError(fields)
+		return apperror.NewValidationError(fields[:min(len(fields), maxFieldErrorCount)])
 	}
 	return errMalformedRequest
 }

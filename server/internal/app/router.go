@@ -29,6 +29,7 @@ func (a *App) wireRouter() error {
 		middleware.AssignRequestID,
 		middleware.RecordAccess(accessLogger, a.requestDurations),
 		middleware.SetSecurityHeaders,
+		middleware.ReplaceUnstorableParameters,
 		recoverPanic,
 	)
 	a.Router.GET("/healthz", reportLiveness)

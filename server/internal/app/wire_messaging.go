@@ -29,10 +29,10 @@ func (a *App) wireMessaging() error {
 	a.Services.Deliveries.Source = chats
 	a.Services.Notifications, a.Services.Chats, a.Services.Automations = notifications, chats, automations
 
-	a.addJob("scheduled-sends", 10*time.Second, automations.EnqueueDueSends)
-	a.addJob("notification-emails", 30*time.Second, notifications.SendDueEmails)
-	a.addJob("notification-expiry", time.Hour, notifications.DeleteExpired)
-	a.addJob("message-quota-expiry", time.Hour, chats.DeleteExpiredQuotas)
+	a.addJob("enqueue scheduled sends", 10*time.Second, automations.EnqueueDueSends)
+	a.addJob("enqueue notification emails", 30*time.Second, notifications.SendDueEmails)
+	a.addJob("delete expired notifications", time.Hour, notifications.DeleteExpired)
+	a.addJob("delete expired message quotas", time.Hour, chats.DeleteExpiredQuotas)
 
 	sockets := realtime.NewService(a.apiServer, a.apiServer)
 	a.Services.Realtime = sockets

@@ -4,6 +4,8 @@ import (
 	"database/sql/driver"
 	"errors"
 	"fmt"
+	"io"
+	"net"
 	"net/http"
 	"strings"
 
@@ -20,8 +22,10 @@ const (
 // sqlStateShutdownPrefix starts the SQLSTATE values with which PostgreSQL ends a connection.
 const sqlStateShutdownPrefix = "57P"
 
-// ErrDatabaseUnavailable answers a request that failed for want of a database connection.
+// ErrDatabaseUnavailable answers a request that failed because it had no database connection.
 var ErrDatabaseUnavailable = New(CodeUnavailable, "Needlebook is unavailable just now. Please try again in a moment.")
+
+var errUploadInterrupted = New(CodeMalformedRequest, "The upload was interrupted. Please try again.")
 
 // Classify returns what the user is told about err. Anything unexpected is CodeInternal.
 func Classify(err error) *Error {
@@ -44,6 +48,19 @@ func Classify(err error) *Error {
 	return New(CodeInternal, "Something went wrong on our side. Please try again.")
 }
 
+// IsServerFault reports whether err is a failure of the server, and not a refusal of the caller.
+func IsServerFault(err error) bool {
+	return err != nil && Classify(err).Code.HTTPStatus() >= http.StatusInternalServerError
+}
+
+// ClassifyUploadError returns the refusal for err, a failure to read an uploaded file.
+func ClassifyUploadError(err error) error {
+	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+		return Classify(err)
+	}
+	return fmt.Errorf("%w: read upload: %w", errUploadInterrupted, err)
+}
+
 // socketError matches the unexported types in which pgconn wraps a failed read or write.
 type socketError interface {
 	error
@@ -53,7 +70,10 @@ type socketError interface {
 func isConnectionFailure(err error) bool {
 	_, isConnectErr := errors.AsType[*pgconn.ConnectError](err)
 	_, isSocketErr := errors.AsType[socketError](err)
+	_, isNetworkErr := errors.AsType[*net.OpError](err)
 	sqlErr, isSQLErr := errors.AsType[*pgconn.PgError](err)
 	isShutdown := isSQLErr && strings.HasPrefix(sqlErr.Code, sqlStateShutdownPrefix)
-	return isConnectErr || isSocketErr || isShutdown || errors.Is(err, driver.ErrBadConn)
+	// pgconn returns the bare read error when a connection ends during a statement.
+	isInterrupted := isNetworkErr || errors.Is(err, io.ErrUnexpectedEOF)
+	return isConnectErr || isSocketErr || isShutdown || isInterrupted || errors.Is(err, driver.ErrBadConn)
 }

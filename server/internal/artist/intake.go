@@ -8,12 +8,16 @@ import (
 	"gorm.io/gorm"
 
 	"needlebook/server/internal/apperror"
+	"needlebook/server/internal/clock"
 	"needlebook/server/internal/model"
 )
 
 // closingGracePeriod is how long after closing a form that was already open is accepted. Switching
 // the intake back on within it continues the same opening, so the waitlist is not mailed again.
 const closingGracePeriod = 30 * time.Minute
+
+// ErrNotAcceptingRequests answers a post to an unpublished profile or a closed intake.
+var ErrNotAcceptingRequests = apperror.New(apperror.CodeIntakeClosed, "Not accepting requests")
 
 // IntakeInput sets the intake. The dates apply to model.IntakeScheduled alone.
 type IntakeInput struct {
@@ -67,14 +71,14 @@ func (s *Service) UpdateIntake(ctx context.Context, artistID uuid.UUID, input In
 		input.OpensAt, input.ClosesAt = nil, nil
 	case input.OpensAt == nil && input.ClosesAt == nil:
 		return apperror.NewFieldError("intakeOpensAt", "Choose when your books open or close.")
+	case input.OpensAt != nil && clock.IsDistant(*input.OpensAt, s.Clock.Now()):
+		return apperror.NewFieldError("intakeOpensAt", "Choose an opening time within 5 years of today.")
+	case input.ClosesAt != nil && clock.IsDistant(*input.ClosesAt, s.Clock.Now()):
+		return apperror.NewFieldError("intakeClosesAt", "Choose a closing time within 5 years of today.")
 	case input.OpensAt != nil && input.ClosesAt != nil && !input.ClosesAt.After(*input.OpensAt):
 		return apperror.NewFieldError("intakeClosesAt", "Choose a closing time after your books open.")
 	}
-	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		artist, err := Lock(tx, artistID)
-		if err != nil {
-			return err
-		}
+	return RunLocked(s.DB.WithContext(ctx), artistID, func(tx *gorm.DB, artist model.Artist) error {
 		return updateArtist(tx, applyIntake(artist, input, s.Clock.Now()))
 	})
 }

@@ -39,11 +39,7 @@ func (s *Service) ListFaqs(ctx context.Context, artistID uuid.UUID) ([]model.Faq
 
 // UpdateProfile applies all of patch or none of it.
 func (s *Service) UpdateProfile(ctx context.Context, artistID uuid.UUID, patch Patch) (Profile, error) {
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		artist, err := Lock(tx, artistID)
-		if err != nil {
-			return err
-		}
+	err := RunLocked(s.DB.WithContext(ctx), artistID, func(tx *gorm.DB, artist model.Artist) error {
 		if fieldErrors := applyPatch(&artist, patch); len(fieldErrors) > 0 {
 			return apperror.NewValidationError(fieldErrors)
 		}

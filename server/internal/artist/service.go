@@ -7,10 +7,10 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"needlebook/server/internal/apperror"
 	"needlebook/server/internal/clock"
+	"needlebook/server/internal/database"
 	"needlebook/server/internal/link"
 	"needlebook/server/internal/media"
 	"needlebook/server/internal/model"
@@ -38,7 +38,18 @@ func Load(db *gorm.DB, artistID uuid.UUID) (model.Artist, error) {
 // Lock is Load with a row lock that serialises the writers of one artist until tx ends. It does
 // not block inserts that reference the artist.
 func Lock(tx *gorm.DB, artistID uuid.UUID) (model.Artist, error) {
-	return Load(tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}), artistID)
+	return Load(tx.Clauses(database.ForNoKeyUpdate), artistID)
+}
+
+// RunLocked runs write in a transaction that holds Lock.
+func RunLocked(db *gorm.DB, artistID uuid.UUID, write func(*gorm.DB, model.Artist) error) error {
+	return db.Transaction(func(tx *gorm.DB) error {
+		artist, err := Lock(tx, artistID)
+		if err != nil {
+			return err
+		}
+		return write(tx, artist)
+	})
 }
 
 // GetByHandle ignores case, and does not find an artist who has requested deletion.

@@ -17,7 +17,7 @@ import (
 )
 
 const (
-	senderName = "Needlebook"
+
 	// verificationCodeLifetime is long because the app asks for the code without blocking work.
 	verificationCodeLifetime = 24 * time.Hour
 	emailInUseMessage        = "There is already an account with this email. Sign in instead."
@@ -101,7 +101,7 @@ func (s *Service) enqueueVerificationCode(tx *gorm.DB, userID uuid.UUID, email s
 func (s *Service) enqueueCodeMail(tx *gorm.DB, userID *uuid.UUID, envelope delivery.Envelope) error {
 	envelope.Channel = model.ChannelEmail
 	envelope.Purpose = delivery.PurposeCode
-	envelope.SenderName = senderName
+	envelope.SenderName = delivery.ProductName
 	envelope.IsAutomated = true
 	return s.Deliveries.EnqueueEnvelope(tx, delivery.Owner{UserID: userID}, envelope)
 }

@@ -65,7 +65,7 @@ func (s *Service) RequestMagicLink(ctx context.Context, rawEmail, clientIP strin
 			Body: "Open the link on your phone, or type the code into the app. Either works once, for 15 minutes.\n\n" +
 				"If you didn't ask to sign in, you can ignore this message.",
 			Code:   secret.Code,
-			Action: &delivery.Action{Label: "Sign in to Needlebook", URL: s.Links.PublicURL + MagicLinkPath + secret.Token},
+			Action: &model.MessageAction{Label: "Sign in to Needlebook", URL: s.Links.PublicURL + MagicLinkPath + secret.Token},
 		})
 	})
 }
@@ -107,7 +107,7 @@ func (s *Service) redeemProof(ctx context.Context, proof MagicLinkProof, operati
 // upsertVerifiedUser records that the caller controls email. Anyone can sign up with an address,
 // so the password and sessions of an unverified user are revoked.
 func (s *Service) upsertVerifiedUser(tx *gorm.DB, email string) (userID uuid.UUID, wasPasswordRevoked bool, err error) {
-	user, isFound, err := findUserByEmail(tx.Clauses(lockForNoKeyUpdate), email)
+	user, isFound, err := findUserByEmail(tx.Clauses(database.ForNoKeyUpdate), email)
 	if err != nil || user.EmailVerifiedAt != nil {
 		return user.ID, false, err
 	}

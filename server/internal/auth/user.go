@@ -8,8 +8,8 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
+	"needlebook/server/internal/database"
 	"needlebook/server/internal/model"
 	"needlebook/server/internal/onetimecode"
 )
@@ -62,10 +62,8 @@ func (s *Service) DeactivateUser(tx *gorm.DB, userID uuid.UUID) error {
 
 // LockUser serialises the changes to a user. It returns ErrUnauthenticated for a deactivated one.
 func LockUser(tx *gorm.DB, userID uuid.UUID) (model.User, error) {
-	return loadUser(tx.Clauses(lockForNoKeyUpdate), userID)
+	return loadUser(tx.Clauses(database.ForNoKeyUpdate), userID)
 }
-
-var lockForNoKeyUpdate = clause.Locking{Strength: "NO KEY UPDATE"}
 
 func loadUser(db *gorm.DB, userID uuid.UUID) (model.User, error) {
 	var user model.User

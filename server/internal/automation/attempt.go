@@ -50,16 +50,16 @@ func (s *Service) RecordResult(tx *gorm.DB, message model.Message, result delive
 }
 
 // buildAction returns nil for a message without a link of its own.
-func (s *Service) buildAction(db *gorm.DB, current snapshot) (*delivery.Action, error) {
+func (s *Service) buildAction(db *gorm.DB, current snapshot) (*model.MessageAction, error) {
 	switch current.send.Kind {
 	case model.AutomationFollowup:
-		return &delivery.Action{Label: "Share a healed photo", URL: s.Links.HealedPhotoURL(current.thread.PageToken)}, nil
+		return &model.MessageAction{Label: "Share a healed photo", URL: s.Links.BuildHealedPhotoURL(current.thread.PageToken)}, nil
 	case model.AutomationDay:
 		statuses, err := consent.LoadStates(db, current.thread.ArtistID, []model.Appointment{current.appointment})
 		if err != nil || statuses[current.appointment.ID].State != consent.StateUnsigned {
 			return nil, err
 		}
-		return &delivery.Action{Label: "Sign your consent form", URL: s.Links.ConsentURL(current.thread.PageToken)}, nil
+		return &model.MessageAction{Label: "Sign your consent form", URL: s.Links.BuildConsentURL(current.thread.PageToken)}, nil
 	default:
 		return nil, nil
 	}

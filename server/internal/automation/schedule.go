@@ -55,9 +55,9 @@ func (s *Service) SyncSends(tx *gorm.DB, requestIDs ...uuid.UUID) error {
 // ListSends returns the sends of an appointment in due order, with the skip rules applied.
 func (s *Service) ListSends(ctx context.Context, artistID, appointmentID uuid.UUID) ([]model.ScheduledSend, error) {
 	db := s.DB.WithContext(ctx)
-	var appointment model.Appointment
-	if err := db.Take(&appointment, "id = ? AND artist_id = ?", appointmentID, artistID).Error; err != nil {
-		return nil, fmt.Errorf("load appointment %s: %w", appointmentID, err)
+	appointment, err := database.LoadOwned[model.Appointment](db, artistID, appointmentID)
+	if err != nil {
+		return nil, err
 	}
 	thread, err := chat.LoadThread(db, artistID, appointment.RequestID)
 	if err != nil {

@@ -12,6 +12,7 @@ import (
 
 	"needlebook/server/internal/contract"
 	"needlebook/server/internal/delivery"
+	"needlebook/server/internal/model"
 	"needlebook/server/test/fakechannel"
 	"needlebook/server/test/testserver"
 )
@@ -143,12 +144,25 @@ func TestManualRetry_MarksFailedSendAsSent(t *testing.T) {
 func TestDayReminder_LinksToUnsignedConsentForm(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.artist.Put("/consent-form", testserver.JSON{"isEnabled": true, "text": "I agree.", "questions": []any{}}).RequireStatus(http.StatusOK)
+	f.artist.EnableConsent("I agree.")
 
 	f.server.SetClock(dayDueAt)
 
 	reminder := f.listEnvelopes()[1]
-	assert.Equal(t, &delivery.Action{Label: "Sign your consent form", URL: reminder.BookingURL + "/consent"}, reminder.Action)
+	assert.Equal(t, &model.MessageAction{Label: "Sign your consent form", URL: reminder.BookingURL + "/consent"}, reminder.Action)
+}
+
+func TestDayReminder_HasNoLinkOnceConsentIsSigned(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.artist.EnableConsent("I agree.")
+	f.server.SignConsentForm(f.request.ID)
+
+	f.server.SetClock(dayDueAt)
+
+	reminder := f.listEnvelopes()[1]
+	assert.Contains(t, reminder.Body, "see you tomorrow")
+	assert.Nil(t, reminder.Action)
 }
 
 func TestDayReminder_HasNoLinkWhenConsentIsNotRequired(t *testing.T) {
@@ -165,5 +179,5 @@ func TestFollowup_LinksToHealedPhotoUpload(t *testing.T) {
 	f.server.SetClock(followupDueAt)
 
 	followup := f.listEnvelopes()[1]
-	assert.Equal(t, &delivery.Action{Label: "Share a healed photo", URL: followup.BookingURL + "/healed"}, followup.Action)
+	assert.Equal(t, &model.MessageAction{Label: "Share a healed photo", URL: followup.BookingURL + "/healed"}, followup.Action)
 }

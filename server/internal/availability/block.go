@@ -12,14 +12,12 @@ import (
 
 	"needlebook/server/internal/apperror"
 	"needlebook/server/internal/artist"
+	"needlebook/server/internal/clock"
 	"needlebook/server/internal/database"
 	"needlebook/server/internal/model"
 )
 
-const (
-	maxBlockDistance    = 5 * 366 * 24 * time.Hour
-	distantBlockMessage = "Choose a date within 5 years of today."
-)
+const distantBlockMessage = "Choose a date within 5 years of today."
 
 // BlockInput is the period and note of a block.
 type BlockInput struct {
@@ -66,14 +64,7 @@ func (s *Service) UpdateBlock(ctx context.Context, artistID, blockID uuid.UUID, 
 
 // DeleteBlock frees the period of a block.
 func (s *Service) DeleteBlock(ctx context.Context, artistID, blockID uuid.UUID) error {
-	result := s.DB.WithContext(ctx).Delete(&model.Block{}, "id = ? AND artist_id = ?", blockID, artistID)
-	if result.Error != nil {
-		return fmt.Errorf("delete block %s: %w", blockID, result.Error)
-	}
-	if result.RowsAffected == 0 {
-		return apperror.ErrNotFound
-	}
-	return nil
+	return database.DeleteOwned[model.Block](s.DB.WithContext(ctx), artistID, blockID)
 }
 
 // writeBlock validates input, calls write under artist.Lock so that it is ordered against picks,
@@ -90,10 +81,7 @@ func (s *Service) writeBlock(ctx context.Context, artistID, blockID uuid.UUID, i
 		return BlockDetail{}, err
 	}
 	var detail BlockDetail
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if _, err := artist.Lock(tx, artistID); err != nil {
-			return err
-		}
+	err := artist.RunLocked(s.DB.WithContext(ctx), artistID, func(tx *gorm.DB, _ model.Artist) error {
 		if err := write(tx, &block); err != nil {
 			return err
 		}
@@ -107,9 +95,9 @@ func (s *Service) writeBlock(ctx context.Context, artistID, blockID uuid.UUID, i
 
 func validateBlock(block model.Block, now time.Time) error {
 	switch {
-	case block.StartAt.Sub(now).Abs() > maxBlockDistance:
+	case clock.IsDistant(block.StartAt, now):
 		return apperror.NewFieldError("startAt", distantBlockMessage)
-	case block.EndAt.Sub(now).Abs() > maxBlockDistance:
+	case clock.IsDistant(block.EndAt, now):
 		return apperror.NewFieldError("endAt", distantBlockMessage)
 	case !block.EndAt.After(block.StartAt):
 		return apperror.NewFieldError("endAt", endBeforeStartMessage)

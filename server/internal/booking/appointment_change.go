@@ -10,6 +10,7 @@ import (
 
 	"needlebook/server/internal/apperror"
 	"needlebook/server/internal/availability"
+	"needlebook/server/internal/database"
 	"needlebook/server/internal/model"
 )
 
@@ -85,12 +86,12 @@ func (s *Service) ChangeAppointmentStatus(ctx context.Context, artistID, appoint
 func (s *Service) mutateAppointment(
 	ctx context.Context, artistID, appointmentID uuid.UUID, mutate func(*gorm.DB, *lockedRequest, *model.Appointment) error,
 ) (AppointmentView, error) {
-	unlocked, err := loadAppointment(s.DB.WithContext(ctx), artistID, appointmentID)
+	unlocked, err := database.LoadOwned[model.Appointment](s.DB.WithContext(ctx), artistID, appointmentID)
 	if err != nil {
 		return AppointmentView{}, err
 	}
 	err = s.mutateRequest(ctx, artistID, unlocked.RequestID, func(tx *gorm.DB, locked *lockedRequest) error {
-		appointment, err := loadAppointment(tx, artistID, appointmentID)
+		appointment, err := database.LoadOwned[model.Appointment](tx, artistID, appointmentID)
 		if err != nil {
 			return err
 		}

@@ -91,7 +91,7 @@ func (s *Service) bookFirstAppointment(tx *gorm.DB, locked *lockedRequest, plan 
 
 func (s *Service) bookAppointment(tx *gorm.DB, locked *lockedRequest, plan appointmentPlan) (model.Appointment, error) {
 	appointment := buildAppointment(locked.artist, locked.request.ID, plan)
-	if err := insertWithUniqueID(tx, &appointment); err != nil {
+	if err := database.InsertUnique(tx, &appointment); err != nil {
 		return appointment, err
 	}
 	if plan.notifyClient {

@@ -10,6 +10,7 @@ import (
 
 	"needlebook/server/internal/apperror"
 	"needlebook/server/internal/consent"
+	"needlebook/server/internal/database"
 	"needlebook/server/internal/model"
 	"needlebook/server/internal/payment"
 )
@@ -51,7 +52,7 @@ func (s *Service) ListAppointments(ctx context.Context, artistID uuid.UUID, from
 
 func (s *Service) getAppointmentView(ctx context.Context, artistID, appointmentID uuid.UUID) (AppointmentView, error) {
 	db := s.DB.WithContext(ctx)
-	appointment, err := loadAppointment(db, artistID, appointmentID)
+	appointment, err := database.LoadOwned[model.Appointment](db, artistID, appointmentID)
 	if err != nil {
 		return AppointmentView{}, err
 	}
@@ -158,14 +159,6 @@ func (s *Service) buildAppointmentViews(
 		})
 	}
 	return views, nil
-}
-
-func loadAppointment(db *gorm.DB, artistID, appointmentID uuid.UUID) (model.Appointment, error) {
-	var appointment model.Appointment
-	if err := db.Take(&appointment, "id = ? AND artist_id = ?", appointmentID, artistID).Error; err != nil {
-		return appointment, fmt.Errorf("load appointment %s: %w", appointmentID, err)
-	}
-	return appointment, nil
 }
 
 // loadAppointments returns the appointments of a request, earliest first.

@@ -10,6 +10,7 @@ import (
 	"needlebook/server/internal/apperror"
 	"needlebook/server/internal/artist"
 	"needlebook/server/internal/client"
+	"needlebook/server/internal/database"
 	"needlebook/server/internal/model"
 )
 
@@ -50,7 +51,7 @@ func (s *Service) GetOfferByToken(ctx context.Context, offerToken string) (Offer
 		return OfferView{}, err
 	}
 	if offer.PickedAppointmentID != nil {
-		appointment, err := loadAppointment(db, offer.ArtistID, *offer.PickedAppointmentID)
+		appointment, err := database.LoadOwned[model.Appointment](db, offer.ArtistID, *offer.PickedAppointmentID)
 		view.Appointment = &appointment
 		return view, err
 	}

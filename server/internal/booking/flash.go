@@ -39,7 +39,7 @@ func attachFlashDesign(db *gorm.DB, request *model.BookingRequest, designID uuid
 	return nil
 }
 
-// checkFlashDesignAvailable refuses an unconfirmed request whose one-off design another client has got.
+// checkFlashDesignAvailable refuses an unconfirmed request whose one-off design another request has taken.
 func checkFlashDesignAvailable(db *gorm.DB, request model.BookingRequest) error {
 	if request.FlashDesignID == nil || request.Status == model.RequestConfirmed {
 		return nil

@@ -19,10 +19,9 @@ import (
 
 func createFlashDesign(f fixture, isRepeatable bool) *uuid.UUID {
 	f.t.Helper()
-	image := f.UploadImage()
-	return new(testserver.Decode[contract.FlashDesign](f.Post("/flash-designs", JSON{
-		"imageId": image.ID, "title": "Dagger and dahlia", "sizeCm": 16, "priceMinor": 28000, "durationMin": 150, "isRepeatable": isRepeatable,
-	})).ID)
+	return new(f.CreateFlashDesign(JSON{
+		"title": "Dagger and dahlia", "sizeCm": 16, "priceMinor": 28000, "durationMin": 150, "isRepeatable": isRepeatable,
+	}).ID)
 }
 
 func requestFlashDesign(f fixture, designID *uuid.UUID) uuid.UUID {

@@ -11,6 +11,7 @@ import (
 	"gorm.io/gorm"
 
 	"needlebook/server/internal/apperror"
+	"needlebook/server/internal/artist"
 	"needlebook/server/internal/client"
 	"needlebook/server/internal/database"
 	"needlebook/server/internal/model"
@@ -48,8 +49,8 @@ func (s *Service) CreateManualBooking(ctx context.Context, artistID uuid.UUID, s
 		return Detail{}, apperror.NewFieldError("clientId", "Choose a client or add a new one.")
 	}
 	input.ID = new(database.ResolveID(input.ID))
-	err := s.runWithArtistLock(ctx, artistID, func(tx *gorm.DB, owner model.Artist) error {
-		isRepeated, err := containsID(tx.Model(&model.BookingRequest{}).Where("artist_id = ?", artistID), input.ID)
+	err := artist.RunLocked(s.DB.WithContext(ctx), artistID, func(tx *gorm.DB, owner model.Artist) error {
+		isRepeated, err := database.ContainsID(tx.Model(&model.BookingRequest{}).Where("artist_id = ?", artistID), input.ID)
 		if err != nil || isRepeated {
 			return err
 		}
@@ -75,7 +76,7 @@ func (s *Service) insertManualBooking(tx *gorm.DB, owner model.Artist, bookedCli
 	request.Idea = strings.TrimSpace(input.Idea)
 	request.Placement = trimToOptional(input.Placement)
 	request.PlannedAppointmentCount = max(1, input.PlannedAppointmentCount)
-	if err := insertWithUniqueID(tx, &request); err != nil {
+	if err := database.InsertUnique(tx, &request); err != nil {
 		return err
 	}
 	if err := s.transitionRequest(tx, &request, model.RequestConfirmed, nil); err != nil {

@@ -62,7 +62,7 @@ func (s *Service) GetStatusMessageTemplates(ctx context.Context, artistID uuid.U
 }
 
 func formatOffer(locked *lockedRequest, offer model.SlotOffer, billing payment.Billing) string {
-	formatter := newTimeFormatter(locked.artist)
+	formatter := display.NewArtistFormatter(locked.artist)
 	introduction := "Hi %s, here is when I can do your %s (%s):"
 	if offer.AppointmentID != nil {
 		introduction = "Hi %s, I can move your %s (%s) to:"
@@ -83,7 +83,7 @@ func formatOffer(locked *lockedRequest, offer model.SlotOffer, billing payment.B
 func formatConfirmation(locked *lockedRequest, appointment model.Appointment, billing payment.Billing) string {
 	return joinParagraphs(
 		formatAppointmentNotice(locked, appointment, "is confirmed for"),
-		formatBilling(newTimeFormatter(locked.artist), billing),
+		formatBilling(display.NewArtistFormatter(locked.artist), billing),
 	)
 }
 
@@ -125,10 +125,6 @@ func formatBilling(formatter display.TimeFormatter, billing payment.Billing) str
 			deposit, formatter.FormatDateTime(*billing.DepositDueAt)))
 	}
 	return strings.Join(sentences, " ")
-}
-
-func newTimeFormatter(owner model.Artist) display.TimeFormatter {
-	return display.TimeFormatter{Timezone: owner.Timezone, ClockFormat: owner.ClockFormat}
 }
 
 // joinParagraphs skips empty paragraphs.

@@ -12,6 +12,7 @@ import (
 
 	"needlebook/server/internal/apperror"
 	"needlebook/server/internal/database"
+	"needlebook/server/internal/display"
 	"needlebook/server/internal/model"
 	"needlebook/server/internal/payment"
 	"needlebook/server/internal/token"
@@ -36,7 +37,7 @@ type OfferInput struct {
 func (s *Service) CreateOffer(ctx context.Context, artistID, requestID uuid.UUID, input OfferInput) (model.SlotOffer, error) {
 	offer := s.buildOffer(artistID, requestID, input)
 	err := s.mutateRequest(ctx, artistID, requestID, func(tx *gorm.DB, locked *lockedRequest) error {
-		isRepeated, err := containsID(tx.Model(&model.SlotOffer{}).Where("request_id = ?", requestID), input.ID)
+		isRepeated, err := database.ContainsID(tx.Model(&model.SlotOffer{}).Where("request_id = ?", requestID), input.ID)
 		if err != nil || isRepeated {
 			return err
 		}
@@ -49,7 +50,7 @@ func (s *Service) CreateOffer(ctx context.Context, artistID, requestID uuid.UUID
 		if err := s.applyPricing(tx, locked, input.Pricing); err != nil {
 			return err
 		}
-		if err := insertWithUniqueID(tx, &offer); err != nil {
+		if err := database.InsertUnique(tx, &offer); err != nil {
 			return err
 		}
 		return s.postOffer(tx, locked, offer)
@@ -57,12 +58,12 @@ func (s *Service) CreateOffer(ctx context.Context, artistID, requestID uuid.UUID
 	if err != nil {
 		return model.SlotOffer{}, err
 	}
-	return loadOffer(s.DB.WithContext(ctx), artistID, offer.ID)
+	return database.LoadOwned[model.SlotOffer](s.DB.WithContext(ctx), artistID, offer.ID)
 }
 
 // WithdrawOffer closes an open offer. It succeeds without a change on one that is withdrawn or expired.
 func (s *Service) WithdrawOffer(ctx context.Context, artistID, offerID uuid.UUID) error {
-	unlocked, err := loadOffer(s.DB.WithContext(ctx), artistID, offerID)
+	unlocked, err := database.LoadOwned[model.SlotOffer](s.DB.WithContext(ctx), artistID, offerID)
 	if err != nil {
 		return err
 	}
@@ -112,7 +113,7 @@ func (s *Service) checkOffer(tx *gorm.DB, locked *lockedRequest, offer *model.Sl
 		return err
 	}
 	if offer.AppointmentID != nil {
-		appointment, err := loadAppointment(tx.Where("request_id = ?", offer.RequestID), offer.ArtistID, *offer.AppointmentID)
+		appointment, err := database.LoadOwned[model.Appointment](tx.Where("request_id = ?", offer.RequestID), offer.ArtistID, *offer.AppointmentID)
 		if err != nil {
 			return err
 		}
@@ -132,7 +133,7 @@ func (s *Service) checkOffer(tx *gorm.DB, locked *lockedRequest, offer *model.Sl
 		}
 		if !slices.ContainsFunc(freeStarts, startAt.Equal) {
 			return apperror.New(apperror.CodeSlotUnavailable,
-				newTimeFormatter(locked.artist).FormatDateTime(startAt)+" is no longer available. Choose another time.")
+				display.NewArtistFormatter(locked.artist).FormatDateTime(startAt)+" is no longer available. Choose another time.")
 		}
 	}
 	return nil
@@ -157,7 +158,7 @@ func (s *Service) listFreeStarts(db *gorm.DB, owner model.Artist, offer model.Sl
 // mutateOffer runs mutate with the state that the offer unlocked has under the locks of its request.
 func (s *Service) mutateOffer(ctx context.Context, unlocked model.SlotOffer, mutate func(*gorm.DB, *lockedRequest, model.SlotOffer) error) error {
 	return s.mutateRequest(ctx, unlocked.ArtistID, unlocked.RequestID, func(tx *gorm.DB, locked *lockedRequest) error {
-		offer, err := loadOffer(tx, unlocked.ArtistID, unlocked.ID)
+		offer, err := database.LoadOwned[model.SlotOffer](tx, unlocked.ArtistID, unlocked.ID)
 		if err != nil {
 			return err
 		}
@@ -186,12 +187,4 @@ func withdrawOpenOffer(query *gorm.DB) error {
 		return fmt.Errorf("withdraw open slot offer: %w", err)
 	}
 	return nil
-}
-
-func loadOffer(db *gorm.DB, artistID, offerID uuid.UUID) (model.SlotOffer, error) {
-	var offer model.SlotOffer
-	if err := db.Take(&offer, "id = ? AND artist_id = ?", offerID, artistID).Error; err != nil {
-		return offer, fmt.Errorf("load slot offer %s: %w", offerID, err)
-	}
-	return offer, nil
 }

@@ -1,13 +1,11 @@
 package booking
 
 import (
-	"cmp"
 	"context"
 	"fmt"
 	"slices"
 	"strings"
 	"time"
-	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -15,20 +13,21 @@ import (
 	"needlebook/server/internal/apperror"
 	"needlebook/server/internal/availability"
 	"needlebook/server/internal/chat"
+	"needlebook/server/internal/database"
+	"needlebook/server/internal/display"
 	"needlebook/server/internal/model"
 	"needlebook/server/internal/notification"
 )
 
-const (
-	rejectionText          = "None of these times work for me."
-	maxRejectionNoteLength = 2000
-)
+const rejectionText = "None of these times work for me."
 
 var (
-	errOfferWithdrawn  = apperror.New(apperror.CodeOfferExpired, "This offer is no longer open.")
-	errOfferPicked     = apperror.New(apperror.CodeConflict, "You have already picked a time from this offer.")
-	errStartNotOffered = apperror.NewFieldError("startAt", "Choose one of the offered times.")
+	errOfferWithdrawn = apperror.New(apperror.CodeOfferExpired, "This offer is no longer open.")
+	errOfferPicked    = apperror.New(apperror.CodeConflict, "You have already picked a time from this offer.")
 )
+
+// ErrStartNotOffered answers a pick of any other time than those of the offer.
+var ErrStartNotOffered = apperror.NewFieldError("startAt", "Choose one of the offered times.")
 
 // PickSlot books startAt for the client who holds offerToken. Repeating a successful pick succeeds.
 func (s *Service) PickSlot(ctx context.Context, offerToken string, startAt time.Time) error {
@@ -43,7 +42,7 @@ func (s *Service) PickSlot(ctx context.Context, offerToken string, startAt time.
 		case offer.State == model.OfferExpired:
 			return ErrOfferExpired
 		case !slices.ContainsFunc(offer.Starts, startAt.Equal):
-			return errStartNotOffered
+			return ErrStartNotOffered
 		}
 		appointment, err := s.bookOfferedSlot(tx, locked, offer, buildInterval(startAt, offer.DurationMin))
 		if err != nil {
@@ -62,7 +61,7 @@ func (s *Service) PickSlot(ctx context.Context, offerToken string, startAt time.
 			RequestID: &offer.RequestID,
 			Kind:      model.NotificationSlotPicked,
 			Title:     locked.client.Name + " picked a slot",
-			Body:      newTimeFormatter(locked.artist).FormatDateTime(startAt),
+			Body:      display.NewArtistFormatter(locked.artist).FormatDateTime(startAt),
 		})
 	})
 }
@@ -71,8 +70,8 @@ func (s *Service) PickSlot(ctx context.Context, offerToken string, startAt time.
 // The note is also kept when the offer closed while the client was writing it.
 func (s *Service) RejectOffer(ctx context.Context, offerToken, note string) error {
 	note = strings.TrimSpace(note)
-	if utf8.RuneCountInString(note) > maxRejectionNoteLength {
-		return apperror.NewFieldError("note", "Please keep your note to 2,000 characters.")
+	if err := chat.ValidateNote(note); err != nil {
+		return err
 	}
 	return s.respondToOffer(ctx, offerToken, func(tx *gorm.DB, locked *lockedRequest, offer model.SlotOffer) error {
 		if offer.State == model.OfferPicked {
@@ -84,8 +83,6 @@ func (s *Service) RejectOffer(ctx context.Context, offerToken, note string) erro
 		return s.Chats.Receive(tx, chat.Incoming{
 			ID:      new(uuid.NewSHA1(offer.ID, []byte("rejection"))),
 			Request: locked.request,
-			Channel: *cmp.Or(locked.client.PreferredChannel, new(model.ChannelEmail)),
-			Kind:    model.MessageChat,
 			Body:    joinParagraphs(rejectionText, note),
 		})
 	})
@@ -118,7 +115,7 @@ func (s *Service) resolveOfferToken(ctx context.Context, offerToken string) (mod
 	if err := s.expireOffer(ctx, offer); err != nil {
 		return offer, err
 	}
-	return loadOffer(db, offer.ArtistID, offer.ID)
+	return database.LoadOwned[model.SlotOffer](db, offer.ArtistID, offer.ID)
 }
 
 // bookOfferedSlot moves the appointment of offer, adds one to a confirmed request, or confirms the request.
@@ -127,7 +124,7 @@ func (s *Service) bookOfferedSlot(tx *gorm.DB, locked *lockedRequest, offer mode
 		return model.Appointment{}, err
 	}
 	if offer.AppointmentID != nil {
-		appointment, err := loadAppointment(tx, offer.ArtistID, *offer.AppointmentID)
+		appointment, err := database.LoadOwned[model.Appointment](tx, offer.ArtistID, *offer.AppointmentID)
 		if err != nil {
 			return appointment, err
 		}

@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"needlebook/server/internal/apperror"
+	"needlebook/server/internal/database"
 	"needlebook/server/internal/model"
 	"needlebook/server/internal/payment"
 )
@@ -34,7 +35,7 @@ func (s *Service) ChangeStatus(ctx context.Context, artistID, requestID uuid.UUI
 		return Detail{}, err
 	}
 	err := s.mutateRequest(ctx, artistID, requestID, func(tx *gorm.DB, locked *lockedRequest) error {
-		isRepeated, err := containsID(tx.Model(&model.StatusChange{}).Where("request_id = ?", requestID), input.ID)
+		isRepeated, err := database.ContainsID(tx.Model(&model.StatusChange{}).Where("request_id = ?", requestID), input.ID)
 		if err != nil || isRepeated {
 			return err
 		}

@@ -24,9 +24,6 @@ import (
 	"needlebook/server/internal/realtime"
 )
 
-// ErrNotAcceptingRequests answers a submission to an unpublished profile or a closed intake.
-var ErrNotAcceptingRequests = apperror.New(apperror.CodeIntakeClosed, "Not accepting requests")
-
 // Submission is a booking form as the client sent it.
 type Submission struct {
 	// ID is generated with the form and becomes the ID of the request.
@@ -54,7 +51,7 @@ func (s *Service) Submit(ctx context.Context, owner model.Artist, submission Sub
 	}
 	// A repeat is looked up only after a refusal, whichever it is: the intake may have closed, or
 	// the design been taken, since the first attempt was stored.
-	isRepeated, err := containsID(db.Model(&model.BookingRequest{}).Where("artist_id = ?", owner.ID), &submission.ID)
+	isRepeated, err := database.ContainsID(db.Model(&model.BookingRequest{}).Where("artist_id = ?", owner.ID), &submission.ID)
 	if err != nil || isRepeated {
 		return err
 	}
@@ -63,7 +60,7 @@ func (s *Service) Submit(ctx context.Context, owner model.Artist, submission Sub
 
 func (s *Service) storeSubmission(db *gorm.DB, owner model.Artist, submission Submission) error {
 	if !artist.AcceptsSubmission(owner, submission.FormOpenedAt, s.Clock.Now()) {
-		return ErrNotAcceptingRequests
+		return artist.ErrNotAcceptingRequests
 	}
 	parsed, fieldErrors := s.parseSubmission(submission, owner.Currency)
 	if len(fieldErrors) > 0 {
@@ -119,7 +116,7 @@ func summarizeAnswers(request *model.BookingRequest, answers []form.Answer) {
 }
 
 func (s *Service) insertSubmittedRequest(tx *gorm.DB, request model.BookingRequest, answers []form.Answer) error {
-	if err := insertWithUniqueID(tx, &request); err != nil || len(answers) == 0 {
+	if err := database.InsertUnique(tx, &request); err != nil || len(answers) == 0 {
 		return err
 	}
 	rows := make([]model.Answer, len(answers))

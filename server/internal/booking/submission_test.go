@@ -174,7 +174,7 @@ func TestSubmit_RefusesRequestIDOfAnotherArtist(t *testing.T) {
 	submission := f.BuildSubmission(testserver.RequestOptions{})
 	submission.ID = f.createOtherArtist().submitRequest()
 
-	assert.Equal(t, apperror.CodeConflict, getErrorCode(f.Submit(submission)))
+	assert.Equal(t, apperror.CodeNotFound, getErrorCode(f.Submit(submission)))
 }
 
 func TestSubmit_DeniedClientSucceedsAndStoresNothing(t *testing.T) {

@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"needlebook/server/internal/apperror"
+	"needlebook/server/internal/artist"
 	"needlebook/server/internal/model"
 )
 
@@ -50,7 +51,7 @@ func (s *Service) ApplyDecisions(ctx context.Context, artistID uuid.UUID, decisi
 	}
 	results := make([]DecisionResult, 0, len(decisions))
 	for batch := range slices.Chunk(decisions, triageBatchSize) {
-		err := s.runWithArtistLock(ctx, artistID, func(tx *gorm.DB, owner model.Artist) error {
+		err := artist.RunLocked(s.DB.WithContext(ctx), artistID, func(tx *gorm.DB, owner model.Artist) error {
 			if err := lockDecidedRequests(tx, artistID, batch); err != nil {
 				return err
 			}
@@ -110,11 +111,10 @@ func (s *Service) tryDecision(tx *gorm.DB, owner model.Artist, decision Decision
 		result.IsApplied = true
 		return result, nil
 	}
-	refusal := apperror.Classify(err)
-	if refusal.Code == apperror.CodeInternal {
+	if apperror.IsServerFault(err) {
 		return result, err
 	}
-	result.Detail = &refusal.Detail
+	result.Detail = &apperror.Classify(err).Detail
 	return result, nil
 }
 

@@ -5,13 +5,12 @@ import (
 
 	ics "github.com/arran4/golang-ical"
 
-	"needlebook/server/internal/delivery"
 	"needlebook/server/internal/model"
 )
 
 // BuildInvitation returns the iTIP message (RFC 5546) for the current revision of appointment:
 // CANCEL when it is cancelled, otherwise REQUEST. It returns nil unless client is messaged by email.
-func (s *Service) BuildInvitation(artist model.Artist, client model.Client, request model.BookingRequest, appointment model.Appointment) *delivery.CalendarPart {
+func (s *Service) BuildInvitation(artist model.Artist, client model.Client, request model.BookingRequest, appointment model.Appointment) *model.MessageCalendar {
 	if client.Email == nil || client.PreferredChannel == nil || *client.PreferredChannel != model.ChannelEmail {
 		return nil
 	}
@@ -26,7 +25,7 @@ func (s *Service) BuildInvitation(artist model.Artist, client model.Client, requ
 	event.SetDtStampTime(s.Clock.Now())
 	event.SetOrganizer(buildMailtoURI(s.BuildReplyAddress(request.ReplyToken)))
 	event.AddAttendee(buildMailtoURI(*client.Email), ics.ParticipationStatusAccepted)
-	return &delivery.CalendarPart{Method: string(method), Content: serializeCalendar(calendar)}
+	return &model.MessageCalendar{Method: string(method), Content: serializeCalendar(calendar)}
 }
 
 // BuildClientEvent returns appointment as a calendar file for the client to download.

@@ -49,7 +49,7 @@ func (s *Service) prepareEnvelope(ctx context.Context, messageID uuid.UUID) (del
 		if content.IsSkipped {
 			return delivery.Envelope{}, discardMessage(db, messageID)
 		}
-		message.Body, message.Action = content.Body, (*model.MessageAction)(content.Action)
+		message.Body, message.Action = content.Body, content.Action
 	}
 
 	contact, err := s.Clients.ResolveContact(db, thread.Client)
@@ -76,8 +76,8 @@ func (s *Service) buildEnvelope(thread Thread, message model.Message, contact cl
 		// Mail programs start a new conversation when the subject changes.
 		Subject:     "Your tattoo with " + thread.Artist.DisplayName,
 		Body:        message.Body,
-		Action:      (*delivery.Action)(message.Action),
-		BookingURL:  s.Links.BookingURL(thread.PageToken),
+		Action:      message.Action,
+		BookingURL:  s.Links.BuildBookingURL(thread.PageToken),
 		IsAutomated: message.Kind == model.MessageAutomation || message.Kind == model.MessageReceipt,
 	}
 	var err error
@@ -88,8 +88,8 @@ func (s *Service) buildEnvelope(thread Thread, message model.Message, contact cl
 	}
 	if contact.Channel == model.ChannelEmail {
 		envelope.ReplyTo = s.Deliveries.BuildReplyAddress(thread.ReplyToken)
-		envelope.UnsubscribeURL = s.Links.UnsubscribeURL(thread.ReplyToken)
-		envelope.Calendar = (*delivery.CalendarPart)(message.Calendar)
+		envelope.UnsubscribeURL = s.Links.BuildUnsubscribeURL(thread.ReplyToken)
+		envelope.Calendar = message.Calendar
 	}
 	return envelope, nil
 }

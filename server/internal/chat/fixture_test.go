@@ -4,8 +4,6 @@ import (
 	"slices"
 	"testing"
 
-	"github.com/google/uuid"
-
 	"needlebook/server/internal/contract"
 	"needlebook/server/internal/delivery"
 	"needlebook/server/test/fakechannel"
@@ -58,10 +56,6 @@ func (f fixture) sendRefusedMessage(refusal error) contract.Message {
 
 func (f fixture) retryMessage(message contract.Message) testserver.Response {
 	return f.artist.Post("/messages/"+message.ID.String()+"/retry", nil)
-}
-
-func uploadImage(artist *testserver.Artist) uuid.UUID {
-	return testserver.Decode[contract.UploadedImage](artist.UploadFile("/images", testserver.EncodeJPEG(40, 30))).ID
 }
 
 func listBodies(messages []contract.Message) []string {

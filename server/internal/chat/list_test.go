@@ -62,7 +62,7 @@ func TestListChats_PagesByLatestMessage(t *testing.T) {
 func TestListChats_PreviewsLatestMessage(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.server.ReceiveReply(f.request.ID, chat.Incoming{Body: "Like this", ImageIDs: []uuid.UUID{uploadImage(f.artist)}})
+	f.server.ReceiveReply(f.request.ID, chat.Incoming{Body: "Like this", ImageIDs: []uuid.UUID{f.artist.UploadImage().ID}})
 
 	_, page := listChats(f.artist, "")
 

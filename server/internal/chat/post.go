@@ -21,9 +21,9 @@ type Outgoing struct {
 	Kind     model.MessageKind
 	Purpose  delivery.Purpose
 	Body     string
-	Action   *delivery.Action
+	Action   *model.MessageAction
 	OfferID  *uuid.UUID
-	Calendar *delivery.CalendarPart
+	Calendar *model.MessageCalendar
 	// SupersessionKey, unless empty, stops the retries of earlier messages of Request with that key.
 	SupersessionKey string
 }
@@ -75,8 +75,8 @@ func (s *Service) NewOutboundMessage(outgoing Outgoing, channel model.Channel) m
 		Channel:         channel,
 		State:           model.MessageQueued,
 		Purpose:         string(outgoing.Purpose),
-		Action:          (*model.MessageAction)(outgoing.Action),
-		Calendar:        (*model.MessageCalendar)(outgoing.Calendar),
+		Action:          outgoing.Action,
+		Calendar:        outgoing.Calendar,
 		SupersessionKey: outgoing.SupersessionKey,
 		CreatedAt:       s.Clock.Now(),
 	}

@@ -3,10 +3,12 @@ package chat
 import (
 	"cmp"
 	"strings"
+	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"needlebook/server/internal/apperror"
 	"needlebook/server/internal/database"
 	"needlebook/server/internal/display"
 	"needlebook/server/internal/media"
@@ -14,10 +16,21 @@ import (
 	"needlebook/server/internal/notification"
 )
 
+const maxNoteLength = 2000
+
+// ValidateNote refuses an overlong text in the field "note" of a client page.
+func ValidateNote(note string) error {
+	if utf8.RuneCountInString(note) > maxNoteLength {
+		return apperror.NewFieldError("note", "Please keep your note to 2,000 characters.")
+	}
+	return nil
+}
+
 // Incoming is a message of a client, from a channel or from the private page.
 type Incoming struct {
-	ID       *uuid.UUID
-	Request  model.BookingRequest
+	ID      *uuid.UUID
+	Request model.BookingRequest
+	// Channel defaults to the preferred channel of the client.
 	Channel  model.Channel
 	Kind     model.MessageKind
 	Body     string
@@ -77,7 +90,7 @@ func (s *Service) buildInboundMessages(thread Thread, incoming Incoming) []model
 			RequestID:     thread.ID,
 			Direction:     model.DirectionIn,
 			Kind:          cmp.Or(incoming.Kind, model.MessageChat),
-			Channel:       cmp.Or(incoming.Channel, model.ChannelEmail),
+			Channel:       cmp.Or(incoming.Channel, *cmp.Or(thread.Client.PreferredChannel, new(model.ChannelEmail))),
 			State:         model.MessageReceived,
 			SenderAddress: convertEmptyToNil(incoming.SenderAddress),
 			CreatedAt:     s.Clock.Now(),

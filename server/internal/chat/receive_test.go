@@ -42,7 +42,7 @@ func TestReceive_StoresOneMessagePerImage(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	f.server.ReceiveReply(f.request.ID, chat.Incoming{Body: "Like these", ImageIDs: []uuid.UUID{uploadImage(f.artist), uploadImage(f.artist)}})
+	f.server.ReceiveReply(f.request.ID, chat.Incoming{Body: "Like these", ImageIDs: []uuid.UUID{f.artist.UploadImage().ID, f.artist.UploadImage().ID}})
 
 	replies := f.artist.ListMessages(f.request.ID)[:2]
 	assert.Equal(t, []string{"", "Like these"}, listBodies(replies))

@@ -18,11 +18,8 @@ import (
 
 const maxReplyTemplateCount = 100
 
-var (
-	errTooManyReplyTemplates = apperror.New(apperror.CodeConflict,
-		fmt.Sprintf("You can keep up to %d saved replies. Remove one to add another.", maxReplyTemplateCount))
-	errReplyTemplateIDInUse = apperror.New(apperror.CodeConflict, "This reply couldn't be saved. Please add it again.")
-)
+var errTooManyReplyTemplates = apperror.New(apperror.CodeConflict,
+	fmt.Sprintf("You can keep up to %d saved replies. Remove one to add another.", maxReplyTemplateCount))
 
 // RenderedTemplate is a reply template with its placeholders filled in Text.
 type RenderedTemplate struct {
@@ -56,11 +53,7 @@ func (s *Service) CreateReplyTemplate(ctx context.Context, template model.ReplyT
 		return RenderedTemplate{}, err
 	}
 	var values placeholder.Values
-	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		owner, err := artist.Lock(tx, template.ArtistID)
-		if err != nil {
-			return err
-		}
+	err = artist.RunLocked(s.DB.WithContext(ctx), template.ArtistID, func(tx *gorm.DB, owner model.Artist) error {
 		values = placeholder.NewSampleValues(owner, s.Clock.Now())
 		stored, err := loadReplyTemplates(tx, owner.ID)
 		if err != nil {
@@ -73,11 +66,8 @@ func (s *Service) CreateReplyTemplate(ctx context.Context, template model.ReplyT
 		if len(stored) >= maxReplyTemplateCount {
 			return errTooManyReplyTemplates
 		}
-		return tx.Create(&template).Error
+		return database.InsertUnique(tx, &template)
 	})
-	if database.ViolatesConstraint(err, "reply_templates_pkey") {
-		return RenderedTemplate{}, errReplyTemplateIDInUse
-	}
 	if err != nil {
 		return RenderedTemplate{}, fmt.Errorf("create reply template %s: %w", template.ID, err)
 	}
@@ -105,14 +95,7 @@ func (s *Service) UpdateReplyTemplate(ctx context.Context, template model.ReplyT
 
 // DeleteReplyTemplate removes a template.
 func (s *Service) DeleteReplyTemplate(ctx context.Context, artistID, templateID uuid.UUID) error {
-	result := s.DB.WithContext(ctx).Delete(&model.ReplyTemplate{}, "id = ? AND artist_id = ?", templateID, artistID)
-	if result.Error != nil {
-		return fmt.Errorf("delete reply template %s: %w", templateID, result.Error)
-	}
-	if result.RowsAffected == 0 {
-		return apperror.ErrNotFound
-	}
-	return nil
+	return database.DeleteOwned[model.ReplyTemplate](s.DB.WithContext(ctx), artistID, templateID)
 }
 
 func normalizeReplyTemplate(template model.ReplyTemplate) (model.ReplyTemplate, error) {

@@ -77,7 +77,7 @@ func TestReplyTemplate_CannotBeChangedByAnotherArtist(t *testing.T) {
 	template := createTemplate(artist, "First")
 	body := testserver.JSON{"id": template.ID, "title": "Mine", "template": "Mine"}
 
-	other.Post("/reply-templates", body).RequireStatus(http.StatusConflict)
+	other.Post("/reply-templates", body).RequireStatus(http.StatusNotFound)
 	other.Put("/reply-templates/"+template.ID.String(), body).RequireStatus(http.StatusNotFound)
 	other.Delete("/reply-templates/" + template.ID.String()).RequireStatus(http.StatusNotFound)
 

@@ -15,9 +15,8 @@ import (
 )
 
 var (
-	errEmptyMessage   = apperror.NewFieldError("body", "Write a message or add a photo.")
-	errMessageIDInUse = apperror.New(apperror.CodeConflict, "This message couldn't be saved. Please write it again.")
-	errNotRetryable   = apperror.New(apperror.CodeConflict, "This message is out of date, so it can't be sent again.")
+	errEmptyMessage = apperror.NewFieldError("body", "Write a message or add a photo.")
+	errNotRetryable = apperror.New(apperror.CodeConflict, "This message is out of date, so it can't be sent again.")
 )
 
 // SendInput is a message that the artist typed.
@@ -44,7 +43,7 @@ func (s *Service) Send(ctx context.Context, artistID, requestID uuid.UUID, input
 		return err
 	})
 	if database.ViolatesConstraint(err, "messages_pkey") {
-		return model.Message{}, errMessageIDInUse
+		return model.Message{}, apperror.ErrNotFound
 	}
 	return message, err
 }

@@ -53,7 +53,7 @@ func TestSendMessage_DoesNotRevealMessageOfAnotherArtist(t *testing.T) {
 
 	problem := other.artist.Post(other.messagesPath, testserver.JSON{"id": message.ID, "body": "Mine"}).DecodeProblem()
 
-	assert.Equal(t, "conflict", problem.Code)
+	assert.Equal(t, "not_found", problem.Code)
 	assert.Equal(t, "Private", f.getLatestMessage().Body)
 }
 
@@ -75,7 +75,7 @@ func TestSendMessage_DeliversImageWithoutText(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	message := testserver.Decode[contract.Message](f.artist.Post(f.messagesPath, testserver.JSON{"imageId": uploadImage(f.artist)}))
+	message := testserver.Decode[contract.Message](f.artist.Post(f.messagesPath, testserver.JSON{"imageId": f.artist.UploadImage().ID}))
 
 	expected := f.server.GetPage(*message.ImageURL).RequireStatus(http.StatusOK).Body
 	assert.Equal(t, expected, string(f.listEnvelopes(delivery.PurposeNewMessage)[0].ImageJPEG))
@@ -84,7 +84,7 @@ func TestSendMessage_DeliversImageWithoutText(t *testing.T) {
 func TestSendMessage_RejectsImageOfAnotherArtist(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	imageID := uploadImage(f.server.CreateArtistWith(testserver.ArtistOptions{Handle: "other"}))
+	imageID := f.server.CreateArtistWith(testserver.ArtistOptions{Handle: "other"}).UploadImage().ID
 
 	response := f.artist.Post(f.messagesPath, testserver.JSON{"imageId": imageID})
 

@@ -43,5 +43,5 @@ type AutomationSource interface {
 type AutomatedContent struct {
 	IsSkipped bool
 	Body      string
-	Action    *delivery.Action
+	Action    *model.MessageAction
 }

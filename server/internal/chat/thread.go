@@ -84,7 +84,7 @@ func (s *Service) MarkRead(ctx context.Context, artistID, requestID uuid.UUID) e
 
 // lockThread locks the request row, so that the messages of a thread commit in sequence order.
 func lockThread(tx *gorm.DB, artistID, requestID uuid.UUID) (Thread, error) {
-	locking := clause.Locking{Strength: "NO KEY UPDATE", Table: clause.Table{Name: clause.CurrentTable}}
+	locking := clause.Locking{Strength: database.ForNoKeyUpdate.Strength, Table: clause.Table{Name: clause.CurrentTable}}
 	return LoadThread(tx.Clauses(locking), artistID, requestID)
 }
 

@@ -10,6 +10,7 @@ import (
 
 	"needlebook/server/internal/database"
 	"needlebook/server/internal/model"
+	"needlebook/server/internal/realtime"
 )
 
 // Input is a client that the artist enters or imports. Only Name is required.
@@ -29,11 +30,7 @@ type Input struct {
 
 // Load returns the row of one client of the artist.
 func Load(db *gorm.DB, artistID, clientID uuid.UUID) (model.Client, error) {
-	var client model.Client
-	if err := db.Take(&client, "id = ? AND artist_id = ?", clientID, artistID).Error; err != nil {
-		return model.Client{}, fmt.Errorf("load client %s: %w", clientID, err)
-	}
-	return client, nil
+	return database.LoadOwned[model.Client](db, artistID, clientID)
 }
 
 // Create adds a client.
@@ -73,7 +70,7 @@ func (s *Service) Insert(tx *gorm.DB, artistID uuid.UUID, input Input) (model.Cl
 // Update applies all of patch or none of it.
 func (s *Service) Update(ctx context.Context, artistID, clientID uuid.UUID, patch Patch) (Detail, error) {
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		client, err := Load(tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}), artistID, clientID)
+		client, err := database.LockOwned[model.Client](tx, artistID, clientID)
 		if err != nil {
 			return err
 		}
@@ -83,7 +80,7 @@ func (s *Service) Update(ctx context.Context, artistID, clientID uuid.UUID, patc
 		if err := tx.Select("*").Updates(&client).Error; err != nil {
 			return fmt.Errorf("update client %s: %w", clientID, err)
 		}
-		return publishRequestUpdates(tx, clientID)
+		return realtime.PublishRequestUpdates(tx, "client_id = ?", clientID)
 	})
 	if err != nil {
 		return Detail{}, err

@@ -49,7 +49,7 @@ func (s *Service) SetOptOut(tx *gorm.DB, artistID uuid.UUID, contact Contact, is
 	if err := clients.Pluck("id", &clientIDs).Error; err != nil {
 		return fmt.Errorf("list clients of %s opt-out: %w", contact.Channel, err)
 	}
-	return publishRequestUpdates(tx, clientIDs...)
+	return realtime.PublishRequestUpdates(tx, "client_id IN ?", clientIDs)
 }
 
 func buildOptOut(artistID uuid.UUID, contact Contact) optOut {
@@ -68,18 +68,4 @@ func loadOptOuts(db *gorm.DB, addresses ...string) ([]optOut, error) {
 		return nil, fmt.Errorf("load opt-outs of %d addresses: %w", len(addresses), err)
 	}
 	return optOuts, nil
-}
-
-// publishRequestUpdates tells the apps that the client shown with these requests has changed.
-func publishRequestUpdates(tx *gorm.DB, clientIDs ...uuid.UUID) error {
-	var requests []model.BookingRequest
-	if err := tx.Select("id", "artist_id").Find(&requests, "client_id IN ?", clientIDs).Error; err != nil {
-		return fmt.Errorf("list requests of clients %v: %w", clientIDs, err)
-	}
-	for _, request := range requests {
-		if err := realtime.Publish(tx, realtime.RequestUpdated, request.ArtistID, request.ID); err != nil {
-			return err
-		}
-	}
-	return nil
 }

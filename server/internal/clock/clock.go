@@ -13,3 +13,8 @@ type System struct{}
 
 // Now returns the current instant in UTC, at the precision that PostgreSQL stores.
 func (System) Now() time.Time { return time.Now().UTC().Truncate(time.Microsecond) }
+
+// IsDistant reports whether instant is more than five years from now, which marks a mistyped date.
+func IsDistant(instant, now time.Time) bool {
+	return instant.Sub(now).Abs() > 5*366*24*time.Hour
+}

@@ -25,10 +25,7 @@ func (s *Service) SignForm(ctx context.Context, request model.BookingRequest, su
 	if submission.FormVersion.Purpose != model.FormConsent || submission.FormVersion.ArtistID != request.ArtistID {
 		return apperror.ErrNotFound
 	}
-	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if _, err := artist.Lock(tx, request.ArtistID); err != nil {
-			return err
-		}
+	return artist.RunLocked(s.DB.WithContext(ctx), request.ArtistID, func(tx *gorm.DB, _ model.Artist) error {
 		var appointment model.Appointment
 		if err := tx.Take(&appointment, "id = ? AND request_id = ?", submission.AppointmentID, request.ID).Error; err != nil {
 			return fmt.Errorf("load appointment %s: %w", submission.AppointmentID, err)

@@ -121,7 +121,7 @@ func TestSignForm_NotifiesArtistWithoutAnswers(t *testing.T) {
 	t.Parallel()
 	f := startSignedFixture(t)
 
-	notification := testserver.Decode[contract.NotificationPage](f.artist.Get("/notifications")).Items[0]
+	notification := f.artist.ListNotifications()[0]
 
 	assert.Equal(t, "Maya Okafor signed the consent form", notification.Title)
 	assert.Equal(t, "For Monday 7 June.", notification.Body)

@@ -43,7 +43,9 @@ func Listen(ctx context.Context, databaseURL string, subscribersByChannel map[st
 }
 
 func listenUntilDisconnect(ctx context.Context, databaseURL string, subscribersByChannel map[string]Subscriber) (err error) {
-	conn, err := pgx.Connect(ctx, databaseURL)
+	connectCtx, cancel := context.WithTimeout(ctx, connectTimeout)
+	defer cancel()
+	conn, err := pgx.Connect(connectCtx, databaseURL)
 	if err != nil {
 		return fmt.Errorf("connect listener: %w", err)
 	}

@@ -9,6 +9,9 @@ import (
 	"needlebook/server/internal/model"
 )
 
+// ProductName is the SenderName of an envelope that no artist sends.
+const ProductName = "Needlebook"
+
 // Purpose selects the WhatsApp template that carries an envelope outside the 24-hour window.
 type Purpose string
 
@@ -25,18 +28,6 @@ const (
 	PurposeSystem Purpose = "system"
 )
 
-// Action is the main link of an envelope. Email shows it as a button.
-type Action struct {
-	Label string `json:"label"`
-	URL   string `json:"url"`
-}
-
-// CalendarPart is an iCalendar invitation. Method is REQUEST or CANCEL.
-type CalendarPart struct {
-	Method  string `json:"method"`
-	Content string `json:"content"`
-}
-
 // Envelope is everything that a channel needs for one attempt.
 type Envelope struct {
 	// DeliveryID is the same on every attempt. The outbox sets it.
@@ -48,20 +39,20 @@ type Envelope struct {
 	To      string        `json:"to"`
 	Purpose Purpose       `json:"purpose"`
 	// SenderName is the display name of the artist, or the name of the product.
-	SenderName string  `json:"senderName"`
-	Subject    string  `json:"subject"`
-	Body       string  `json:"body"`
-	Code       string  `json:"code,omitempty"`
-	Action     *Action `json:"action,omitempty"`
+	SenderName string               `json:"senderName"`
+	Subject    string               `json:"subject"`
+	Body       string               `json:"body"`
+	Code       string               `json:"code,omitempty"`
+	Action     *model.MessageAction `json:"action,omitempty"`
 	// BookingURL is the private client page. It is empty outside a thread.
 	BookingURL     string `json:"bookingUrl,omitempty"`
 	UnsubscribeURL string `json:"unsubscribeUrl,omitempty"`
 	ReplyTo        string `json:"replyTo,omitempty"`
 	// References holds the Message-IDs of earlier mail in the thread, oldest first.
-	References  []string      `json:"references,omitempty"`
-	ImageJPEG   []byte        `json:"-"`
-	Calendar    *CalendarPart `json:"calendar,omitempty"`
-	IsAutomated bool          `json:"isAutomated"`
+	References  []string               `json:"references,omitempty"`
+	ImageJPEG   []byte                 `json:"-"`
+	Calendar    *model.MessageCalendar `json:"calendar,omitempty"`
+	IsAutomated bool                   `json:"isAutomated"`
 }
 
 // FormatText returns the body followed by its code and links, as plain text.

@@ -48,28 +48,28 @@ func (o outbox) loadOnlyDelivery(t *testing.T) model.Delivery {
 	return rows[0]
 }
 
-// sendGate reports each send, and blocks those with one body until release or the end of the test.
-type sendGate struct {
+// sendBlocker reports each send, and blocks those with one body until release or the end of the test.
+type sendBlocker struct {
 	startedSends chan delivery.Envelope
 	release      func()
 }
 
-func blockSends(t *testing.T, channel *fakechannel.FakeChannel, blockedBody string) sendGate {
+func blockSends(t *testing.T, channel *fakechannel.FakeChannel, blockedBody string) sendBlocker {
 	ctx, release := context.WithCancel(t.Context())
-	gate := sendGate{startedSends: make(chan delivery.Envelope, 1000), release: release}
+	blocker := sendBlocker{startedSends: make(chan delivery.Envelope, 1000), release: release}
 	channel.SetInterceptor(func(sendCtx context.Context, envelope delivery.Envelope) error {
-		gate.startedSends <- envelope
+		blocker.startedSends <- envelope
 		if envelope.Body == blockedBody {
 			<-ctx.Done()
 		}
 		return sendCtx.Err()
 	})
-	return gate
+	return blocker
 }
 
-func (g sendGate) waitForSend(body string) delivery.Envelope {
+func (b sendBlocker) waitForSend(body string) delivery.Envelope {
 	for {
-		if envelope := <-g.startedSends; envelope.Body == body {
+		if envelope := <-b.startedSends; envelope.Body == body {
 			return envelope
 		}
 	}

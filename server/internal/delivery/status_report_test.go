@@ -108,12 +108,12 @@ func TestReportStatus_AppliesReportThatPrecedesSendResponse(t *testing.T) {
 	t.Parallel()
 	thread := testthread.StartOnWhatsapp(t)
 	thread.Channel.SetNextReceipt(delivery.Receipt{ProviderID: "wamid.early"})
-	gate := blockSends(t, thread.Channel, "Hello")
+	blocker := blockSends(t, thread.Channel, "Hello")
 	thread.QueueText("Hello")
-	gate.waitForSend("Hello")
+	blocker.waitForSend("Hello")
 
 	thread.PostWhatsappStatus("wamid.early", "delivered")
-	gate.release()
+	blocker.release()
 	thread.RunJobs()
 
 	assert.Equal(t, contract.MessageStateDelivered, thread.GetLastMessage().State)

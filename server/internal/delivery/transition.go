@@ -7,8 +7,8 @@ import (
 	"time"
 
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
+	"needlebook/server/internal/database"
 	"needlebook/server/internal/model"
 )
 
@@ -31,7 +31,7 @@ func lockDelivery(tx *gorm.DB, condition string, values ...any) (model.Delivery,
 	if err := tx.Exec("SELECT FROM booking_requests WHERE id IN (?) FOR KEY SHARE", requestIDs).Error; err != nil {
 		return row, fmt.Errorf("lock request of delivery: %w", err)
 	}
-	err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Where(condition, values...).Take(&row).Error
+	err := tx.Clauses(database.ForUpdate).Where(condition, values...).Take(&row).Error
 	if err != nil {
 		return row, fmt.Errorf("lock delivery: %w", err)
 	}

@@ -32,22 +32,22 @@ func startWorker(t *testing.T, service *delivery.Service, afterCancel func()) (s
 func TestWorker_SendsOnNotificationWithoutSweep(t *testing.T) {
 	t.Parallel()
 	thread := testthread.StartOnEmail(t)
-	gate := blockSends(t, thread.Channel, "Hello")
+	blocker := blockSends(t, thread.Channel, "Hello")
 
 	thread.QueueText("Hello")
 
-	assert.Equal(t, "maya@example.com", gate.waitForSend("Hello").To)
+	assert.Equal(t, "maya@example.com", blocker.waitForSend("Hello").To)
 }
 
 func TestWorker_KeepsThreadOrderOfFirstAttempts(t *testing.T) {
 	t.Parallel()
 	thread := testthread.StartOnEmail(t)
-	gate := blockSends(t, thread.Channel, "1")
+	blocker := blockSends(t, thread.Channel, "1")
 	for _, body := range []string{"1", "2", "3", "4"} {
 		thread.QueueText(body)
 	}
 
-	gate.release()
+	blocker.release()
 	thread.RunJobs()
 
 	assert.Equal(t, []string{"1", "2", "3", "4"}, listAcceptedBodies(thread.Channel))
@@ -66,37 +66,37 @@ func TestWorker_SendsPastMessageAwaitingRetry(t *testing.T) {
 func TestWorker_IsolatesSaturatedChannel(t *testing.T) {
 	t.Parallel()
 	thread := testthread.StartOnWhatsapp(t)
-	gate := blockSends(t, thread.Channel, "Blocked")
+	blocker := blockSends(t, thread.Channel, "Blocked")
 	for range 100 {
 		outbox{Service: thread.Services.Deliveries}.enqueueEmail(t, delivery.Envelope{Body: "Blocked"})
 	}
 
 	thread.QueueText("Hello")
 
-	assert.Equal(t, model.ChannelWhatsapp, gate.waitForSend("Hello").Channel)
+	assert.Equal(t, model.ChannelWhatsapp, blocker.waitForSend("Hello").Channel)
 }
 
 func TestWorker_SendsCodeAheadOfBacklog(t *testing.T) {
 	t.Parallel()
 	outbox := newOutbox(t)
-	gate := blockSends(t, outbox.channel, "Blocked")
+	blocker := blockSends(t, outbox.channel, "Blocked")
 	for range 100 {
 		outbox.enqueueEmail(t, delivery.Envelope{Body: "Blocked"})
 	}
 	outbox.enqueueEmail(t, delivery.Envelope{Body: "Sign in", Code: "123456"})
 
-	t.Cleanup(startWorker(t, outbox.Service, gate.release))
+	t.Cleanup(startWorker(t, outbox.Service, blocker.release))
 
-	assert.Equal(t, "123456", gate.waitForSend("Sign in").Code)
+	assert.Equal(t, "123456", blocker.waitForSend("Sign in").Code)
 }
 
 func TestWorker_FinishesAndRecordsSendAtShutdown(t *testing.T) {
 	t.Parallel()
 	outbox := newOutbox(t)
-	gate := blockSends(t, outbox.channel, "Slow")
+	blocker := blockSends(t, outbox.channel, "Slow")
 	outbox.enqueueEmail(t, delivery.Envelope{Body: "Slow"})
-	stopWorker := startWorker(t, outbox.Service, gate.release)
-	gate.waitForSend("Slow")
+	stopWorker := startWorker(t, outbox.Service, blocker.release)
+	blocker.waitForSend("Slow")
 
 	stopWorker()
 
@@ -106,10 +106,10 @@ func TestWorker_FinishesAndRecordsSendAtShutdown(t *testing.T) {
 func TestWorker_RenewsLeaseDuringSlowSend(t *testing.T) {
 	t.Parallel()
 	outbox := newOutbox(t)
-	gate := blockSends(t, outbox.channel, "Slow")
+	blocker := blockSends(t, outbox.channel, "Slow")
 	outbox.enqueueEmail(t, delivery.Envelope{Body: "Slow"})
-	t.Cleanup(startWorker(t, outbox.Service, gate.release))
-	gate.waitForSend("Slow")
+	t.Cleanup(startWorker(t, outbox.Service, blocker.release))
+	blocker.waitForSend("Slow")
 	firstExpiry := *outbox.loadOnlyDelivery(t).LeaseExpiresAt
 
 	assert.Eventually(t, func() bool { return outbox.loadOnlyDelivery(t).LeaseExpiresAt.After(firstExpiry) },
@@ -119,16 +119,16 @@ func TestWorker_RenewsLeaseDuringSlowSend(t *testing.T) {
 func TestSendDue_MakesOneCallForSendThatOutlastsInterval(t *testing.T) {
 	t.Parallel()
 	outbox := newOutbox(t)
-	gate := blockSends(t, outbox.channel, "Slow")
+	blocker := blockSends(t, outbox.channel, "Slow")
 	var sweeps errgroup.Group
 
 	for _, body := range []string{"Slow", "Next"} {
 		outbox.enqueueEmail(t, delivery.Envelope{Body: body})
 		sweeps.Go(func() error { return outbox.SendDue(t.Context()) })
-		gate.waitForSend(body)
+		blocker.waitForSend(body)
 		outbox.clock.Set(outbox.clock.Now().Add(24 * time.Hour))
 	}
-	gate.release()
+	blocker.release()
 
 	require.NoError(t, sweeps.Wait())
 	assert.ElementsMatch(t, []string{"Slow", "Next"}, listAcceptedBodies(outbox.channel))

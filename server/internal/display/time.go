@@ -16,6 +16,11 @@ type TimeFormatter struct {
 	ClockFormat model.ClockFormat
 }
 
+// NewArtistFormatter returns the formatter for the time zone and clock format of artist.
+func NewArtistFormatter(artist model.Artist) TimeFormatter {
+	return TimeFormatter{Timezone: artist.Timezone, ClockFormat: artist.ClockFormat}
+}
+
 // FormatDate returns text such as "Mon 11 Jan".
 func (f TimeFormatter) FormatDate(instant time.Time) string {
 	return instant.In(f.Timezone.Location).Format("Mon 2 Jan")

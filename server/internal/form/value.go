@@ -9,6 +9,7 @@ import (
 	"unicode/utf8"
 
 	"needlebook/server/internal/amount"
+	"needlebook/server/internal/database"
 	"needlebook/server/internal/display"
 	"needlebook/server/internal/model"
 )
@@ -68,7 +69,7 @@ func parseSingleValue(question model.Question, text, currencyCode string) (model
 }
 
 func parseText(text string, maxLength int) (model.AnswerValue, error) {
-	if !utf8.ValidString(text) || strings.ContainsRune(text, 0) {
+	if !database.IsStorableText(text) {
 		return model.AnswerValue{}, newRefusal("This has an invisible character that can't be saved. Please retype it")
 	}
 	if length := utf8.RuneCountInString(text); length > maxLength {

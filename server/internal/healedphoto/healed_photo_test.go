@@ -77,7 +77,7 @@ func TestSubmitPhotos_NotifiesArtist(t *testing.T) {
 
 	f.postPhotos(2, nil)
 
-	notification := testserver.Decode[contract.NotificationPage](f.artist.Get("/notifications")).Items[0]
+	notification := f.artist.ListNotifications()[0]
 	assert.Equal(t, "Maya Okafor sent 2 healed photos", notification.Title)
 }
 

@@ -12,6 +12,7 @@ import (
 	"needlebook/server/internal/apperror"
 	"needlebook/server/internal/chat"
 	"needlebook/server/internal/clock"
+	"needlebook/server/internal/database"
 	"needlebook/server/internal/media"
 	"needlebook/server/internal/model"
 	"needlebook/server/internal/notification"
@@ -40,8 +41,8 @@ type Photo struct {
 // ListPhotos returns the healed photos of a request, oldest first.
 func (s *Service) ListPhotos(ctx context.Context, artistID, requestID uuid.UUID) ([]Photo, error) {
 	db := s.DB.WithContext(ctx)
-	if err := db.Select("id").Take(&model.BookingRequest{}, "id = ? AND artist_id = ?", requestID, artistID).Error; err != nil {
-		return nil, fmt.Errorf("load request %s: %w", requestID, err)
+	if _, err := database.LoadOwned[model.BookingRequest](db, artistID, requestID); err != nil {
+		return nil, err
 	}
 	var photos []Photo
 	err := db.Raw(`
@@ -56,10 +57,10 @@ func (s *Service) ListPhotos(ctx context.Context, artistID, requestID uuid.UUID)
 // PublishPhoto adds a photo to the portfolio, once, if the client permitted it.
 func (s *Service) PublishPhoto(ctx context.Context, artistID, photoID uuid.UUID) (model.PortfolioItem, error) {
 	var item model.PortfolioItem
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		var photo model.HealedPhoto
-		if err := tx.Take(&photo, "id = ? AND artist_id = ?", photoID, artistID).Error; err != nil {
-			return fmt.Errorf("load healed photo %s: %w", photoID, err)
+	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		photo, err := database.LoadOwned[model.HealedPhoto](tx, artistID, photoID)
+		if err != nil {
+			return err
 		}
 		if !photo.IsPostingPermitted {
 			return errPostingNotPermitted

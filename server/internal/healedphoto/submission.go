@@ -6,7 +6,6 @@ import (
 	"slices"
 	"strings"
 	"time"
-	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -23,10 +22,7 @@ import (
 	"needlebook/server/internal/realtime"
 )
 
-const (
-	maxPhotosPerRequest = 20
-	maxNoteLength       = 2000
-)
+const maxPhotosPerRequest = 20
 
 // Submission is one post of the healed photo page. Repeating its ID changes nothing.
 type Submission struct {
@@ -53,22 +49,16 @@ func (s *Service) SubmitPhotos(ctx context.Context, view booking.ClientView, sub
 	if len(submission.ImageIDs) == 0 && !submission.IsTouchUpRequested {
 		return apperror.NewFieldError("photos", "Add at least one photo")
 	}
-	if utf8.RuneCountInString(submission.Note) > maxNoteLength {
-		return apperror.NewFieldError("note", "Use up to 2,000 characters")
+	if err := chat.ValidateNote(submission.Note); err != nil {
+		return err
 	}
-	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if _, err := artist.Lock(tx, view.Artist.ID); err != nil {
-			return err
-		}
+	return artist.RunLocked(s.DB.WithContext(ctx), view.Artist.ID, func(tx *gorm.DB, _ model.Artist) error {
 		if err := s.insertPhotos(tx, view, submission); err != nil {
 			return err
 		}
 		message := chat.Incoming{ID: &submission.ID, Request: view.Request, Body: submission.Note}
 		if submission.IsTouchUpRequested {
 			message.Body = "I'd like a touch-up, please.\n\n" + submission.Note
-		}
-		if view.Client.PreferredChannel != nil {
-			message.Channel = *view.Client.PreferredChannel
 		}
 		return s.Chats.Receive(tx, message)
 	})

@@ -27,11 +27,7 @@ func (s *Service) CommitFile(ctx context.Context, artistID, fileID uuid.UUID, op
 		return Report{}, err
 	}
 	var report Report
-	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		owner, err := artist.Lock(tx, artistID)
-		if err != nil {
-			return err
-		}
+	err = artist.RunLocked(s.DB.WithContext(ctx), artistID, func(tx *gorm.DB, owner model.Artist) error {
 		// The plan rewrites the clients that gain details, so none may change or leave meanwhile.
 		if err := tx.Exec("SELECT FROM clients WHERE artist_id = ? FOR NO KEY UPDATE", artistID).Error; err != nil {
 			return fmt.Errorf("lock clients of artist %s: %w", artistID, err)

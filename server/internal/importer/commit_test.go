@@ -42,6 +42,16 @@ func TestCommit_RecordsDepositAsPaid(t *testing.T) {
 	assert.Empty(t, testserver.Decode[contract.DepositPage](artist.Get("/deposits")).Items)
 }
 
+func TestCommit_CountsDepositInNoMonth(t *testing.T) {
+	t.Parallel()
+	artist := startArtist(t)
+
+	commitFile(artist, bookingsCSV, nil)
+
+	assert.Zero(t, testserver.Decode[contract.PaymentTotalList](artist.Get("/payment-totals?month=2027-06")).Items[0].ReceivedMinor)
+	assert.Empty(t, testserver.Decode[contract.PaymentPage](artist.Get("/payments?month=2027-06")).Items)
+}
+
 func TestCommit_DepositIsDueOnceItsPaymentIsRemoved(t *testing.T) {
 	t.Parallel()
 	artist := startArtist(t)

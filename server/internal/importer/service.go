@@ -4,14 +4,17 @@ package importer
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"io"
 	"net/http"
+	"sync"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"needlebook/server/internal/apperror"
 	"needlebook/server/internal/artist"
 	"needlebook/server/internal/booking"
 	"needlebook/server/internal/clock"
@@ -24,11 +27,16 @@ const (
 	fileLifetime = 24 * time.Hour
 )
 
+var errFileUnavailable = apperror.New(apperror.CodeNotFound, "We no longer have this file. Please choose it again.")
+
 // Service stores uploaded files and imports them.
 type Service struct {
 	DB       *gorm.DB
 	Clock    clock.Clock
 	Bookings *booking.Service
+
+	// parseMutex limits the memory of a replica to that of one open workbook.
+	parseMutex sync.Mutex
 }
 
 // File describes an upload, for the artist to map its columns.
@@ -42,9 +50,9 @@ type File struct {
 func (s *Service) StoreFile(ctx context.Context, artistID uuid.UUID, upload io.Reader) (File, error) {
 	content, err := io.ReadAll(http.MaxBytesReader(nil, io.NopCloser(upload), maxFileBytes))
 	if err != nil {
-		return File{}, fmt.Errorf("read uploaded file: %w", err)
+		return File{}, apperror.ClassifyUploadError(err)
 	}
-	data, err := readTable(content)
+	data, err := s.parseUpload(content)
 	if err != nil {
 		return File{}, err
 	}
@@ -53,7 +61,7 @@ func (s *Service) StoreFile(ctx context.Context, artistID uuid.UUID, upload io.R
 		return File{}, err
 	}
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := tx.Delete(&model.ImportFile{}, "artist_id = ?", artistID).Error; err != nil {
+		if err := EraseFiles(tx, artistID); err != nil {
 			return err
 		}
 		return tx.Create(&file).Error
@@ -62,6 +70,12 @@ func (s *Service) StoreFile(ctx context.Context, artistID uuid.UUID, upload io.R
 		return File{}, fmt.Errorf("store import file of artist %s: %w", artistID, err)
 	}
 	return File{ID: file.ID, RowCount: len(data.rows), Columns: describeColumns(data)}, nil
+}
+
+func (s *Service) parseUpload(content []byte) (table, error) {
+	s.parseMutex.Lock()
+	defer s.parseMutex.Unlock()
+	return readTable(content)
 }
 
 // PreviewFile reports what CommitFile would do, and stores nothing.
@@ -82,6 +96,15 @@ func (s *Service) PreviewFile(ctx context.Context, artistID, fileID uuid.UUID, o
 	return planned.report, nil
 }
 
+// EraseFiles deletes the upload of an artist. The deletion of a client calls it, because any row
+// of the upload may name that client.
+func EraseFiles(tx *gorm.DB, artistID uuid.UUID) error {
+	if err := tx.Delete(&model.ImportFile{}, "artist_id = ?", artistID).Error; err != nil {
+		return fmt.Errorf("erase import files of artist %s: %w", artistID, err)
+	}
+	return nil
+}
+
 // EraseExpiredFiles deletes the uploads that are older than fileLifetime.
 func (s *Service) EraseExpiredFiles(ctx context.Context) error {
 	if err := s.DB.WithContext(ctx).Delete(&model.ImportFile{}, "created_at <= ?", s.Clock.Now().Add(-fileLifetime)).Error; err != nil {
@@ -91,9 +114,12 @@ func (s *Service) EraseExpiredFiles(ctx context.Context) error {
 }
 
 func (s *Service) loadTable(ctx context.Context, artistID, fileID uuid.UUID) (table, error) {
-	var file model.ImportFile
-	if err := s.DB.WithContext(ctx).Take(&file, "id = ? AND artist_id = ?", fileID, artistID).Error; err != nil {
-		return table{}, fmt.Errorf("load import file %s: %w", fileID, err)
+	file, err := database.LoadOwned[model.ImportFile](s.DB.WithContext(ctx), artistID, fileID)
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return table{}, errFileUnavailable
+	}
+	if err != nil {
+		return table{}, err
 	}
 	return decodeTable(file.Content)
 }

@@ -30,6 +30,9 @@ var (
 
 // readWorkbookRows returns the rows of the visible sheet whose header names the most fields.
 func readWorkbookRows(content []byte) (bestRows []row, err error) {
+	if err := checkWorkbookSize(content); err != nil {
+		return nil, err
+	}
 	workbook, err := excelize.OpenReader(bytes.NewReader(content),
 		excelize.Options{UnzipSizeLimit: maxUnzippedBytes, UnzipXMLSizeLimit: maxUnzippedBytes})
 	if err != nil {

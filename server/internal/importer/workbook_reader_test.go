@@ -1,6 +1,7 @@
 package importer
 
 import (
+	"bytes"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -82,4 +83,21 @@ func TestReadTable_RefusesWorkbookWithTwoClientSheets(t *testing.T) {
 	_, err := readWorkbook(t, workbook)
 
 	assert.Contains(t, apperror.Classify(err).Detail, `The sheets "June" and "July" both have rows`)
+}
+
+func TestReadTable_RefusesWorkbookThatWouldFillMemory(t *testing.T) {
+	t.Parallel()
+	for partName, content := range map[string][]byte{
+		"xl/media/image1.png":      make([]byte, maxUnzippedBytes),
+		"xl/drawings/drawing1.xml": bytes.Repeat([]byte("<a/>"), maxOtherTagCount+1),
+		"xl/worksheets/sheet2.xml": bytes.Repeat([]byte("<"), maxDataTagCount+1),
+	} {
+		workbook := excelize.NewFile()
+		addClientSheet(t, workbook, "Sheet1", "")
+		workbook.Pkg.Store(partName, content)
+
+		_, err := readWorkbook(t, workbook)
+
+		assert.ErrorIs(t, err, errUnreadableWorkbook, partName)
+	}
 }

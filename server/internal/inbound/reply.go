@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"context"
 	"fmt"
-	"net/http"
 	"slices"
 	"strings"
 
@@ -43,7 +42,7 @@ func (s *Service) storeImages(ctx context.Context, artistID uuid.UUID, content *
 			content.imageIDs = append(content.imageIDs, image.ID)
 		case apperror.HasCode(err, apperror.CodeTooLarge):
 			content.unsupportedLabels = append(content.unsupportedLabels, "Photo over 10 MB or 64 megapixels")
-		case apperror.Classify(err).Code.HTTPStatus() < http.StatusInternalServerError:
+		case !apperror.IsServerFault(err):
 			content.unsupportedLabels = append(content.unsupportedLabels, "Photo in an unsupported format")
 		default:
 			return err

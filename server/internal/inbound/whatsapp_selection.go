@@ -131,7 +131,7 @@ func (s *Service) sendNotice(tx *gorm.DB, sender whatsappSender, body string) er
 		Channel:    model.ChannelWhatsapp,
 		To:         sender.replyNumber,
 		Purpose:    delivery.PurposeSystem,
-		SenderName: "Needlebook",
+		SenderName: delivery.ProductName,
 		Body:       body,
 	})
 }

@@ -29,23 +29,31 @@ type Builder struct {
 	Clock     clock.Clock
 }
 
-// ProfileURL returns the booking link of an artist.
-func (b Builder) ProfileURL(handle string) string { return b.PublicURL + "/" + handle }
+// BuildProfileURL returns the booking link of an artist.
+func (b Builder) BuildProfileURL(handle string) string { return b.PublicURL + "/" + handle }
 
-// OfferURL returns the slot pick page of an offer.
-func (b Builder) OfferURL(offerToken string) string { return b.PublicURL + "/offers/" + offerToken }
+// BuildOfferURL returns the slot pick page of an offer.
+func (b Builder) BuildOfferURL(offerToken string) string {
+	return b.PublicURL + "/offers/" + offerToken
+}
 
-// BookingURL returns the private client page of a request.
-func (b Builder) BookingURL(pageToken string) string { return b.PublicURL + "/bookings/" + pageToken }
+// BuildBookingURL returns the private client page of a request.
+func (b Builder) BuildBookingURL(pageToken string) string {
+	return b.PublicURL + "/bookings/" + pageToken
+}
 
-// ConsentURL returns the page on which a client signs the consent form.
-func (b Builder) ConsentURL(pageToken string) string { return b.BookingURL(pageToken) + "/consent" }
+// BuildConsentURL returns the page on which a client signs the consent form.
+func (b Builder) BuildConsentURL(pageToken string) string {
+	return b.BuildBookingURL(pageToken) + "/consent"
+}
 
-// HealedPhotoURL returns the page on which a client uploads healed photos.
-func (b Builder) HealedPhotoURL(pageToken string) string { return b.BookingURL(pageToken) + "/healed" }
+// BuildHealedPhotoURL returns the page on which a client uploads healed photos.
+func (b Builder) BuildHealedPhotoURL(pageToken string) string {
+	return b.BuildBookingURL(pageToken) + "/healed"
+}
 
-// UnsubscribeURL returns the one-click opt-out of the client of a request.
-func (b Builder) UnsubscribeURL(replyToken string) string {
+// BuildUnsubscribeURL returns the one-click opt-out of the client of a request.
+func (b Builder) BuildUnsubscribeURL(replyToken string) string {
 	return b.PublicURL + "/unsubscribe/" + replyToken
 }
 

@@ -137,9 +137,9 @@ func buildPNGWithChunk(t testing.TB, chunk []byte) []byte {
 }
 
 // buildPNGHeader returns a file that declares dimensions and has no pixels.
-func buildPNGHeader(t testing.TB, width, height uint32) []byte {
+func buildPNGHeader(t testing.TB, width, height uint32, bitDepth uint8) []byte {
 	t.Helper()
-	return encodeBigEndian(t, pngSignature, buildPNGChunk(t, "IHDR", encodeBigEndian(t, width, height, "\x08\x02\x00\x00\x00")))
+	return encodeBigEndian(t, pngSignature, buildPNGChunk(t, "IHDR", encodeBigEndian(t, width, height, bitDepth, "\x02\x00\x00\x00")))
 }
 
 func buildPNGWithProfile(t testing.TB, profile []byte) []byte {
@@ -150,4 +150,11 @@ func buildPNGWithProfile(t testing.TB, profile []byte) []byte {
 	require.NoError(t, err)
 	require.NoError(t, writer.Close())
 	return buildPNGWithChunk(t, buildPNGChunk(t, "iCCP", data.Bytes()))
+}
+
+// buildJPEGHeader returns a file that declares the dimensions of three components and has no pixels.
+func buildJPEGHeader(t testing.TB, frameMarker, width, height uint16) []byte {
+	t.Helper()
+	return encodeBigEndian(t, jpegSignature, frameMarker, uint16(17), uint8(8), height, width,
+		"\x03\x01\x11\x00\x02\x11\x00\x03\x11\x00", scanHeaderPrefix, uint8(12))
 }

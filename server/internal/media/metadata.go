@@ -11,6 +11,7 @@ import (
 )
 
 const (
+	jpegSignature    = "\xff\xd8"
 	pngSignature     = "\x89PNG\r\n\x1a\n"
 	pngChecksumBytes = 4
 	webpHeaderBytes  = 12
@@ -19,9 +20,10 @@ const (
 )
 
 // loadMetadata checks the declared sizes of a PNG or WebP file first, because imaging allocates
-// them, and inflates a PNG colour profile, without a limit.
+// them, and inflates a PNG colour profile, without a limit. It also bounds the scans of a JPEG.
 func loadMetadata(content []byte) (*meta.Data, error) {
-	if bytes.HasPrefix(content, []byte(pngSignature)) && !hasBoundedPNGChunks(content) ||
+	if bytes.HasPrefix(content, []byte(jpegSignature)) && !hasBoundedJPEGScans(content) ||
+		bytes.HasPrefix(content, []byte(pngSignature)) && !hasBoundedPNGChunks(content) ||
 		bytes.HasPrefix(content, []byte("RIFF")) && !hasBoundedWebPChunks(content) {
 		return nil, errDamaged
 	}

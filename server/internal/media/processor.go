@@ -37,11 +37,11 @@ func NewProcessor() *Processor {
 
 // encodeVariants returns source as upright sRGB JPEG files without metadata.
 func (p *Processor) encodeVariants(ctx context.Context, source *io.SectionReader) (map[variant][]byte, error) {
-	pixelCount, err := inspectHeader(source)
+	weightedCount, err := inspectHeader(source)
 	if err != nil {
 		return nil, err
 	}
-	weight := max(pixelCount, p.minWeight)
+	weight := max(weightedCount, p.minWeight)
 	if err := p.pixelBudget.Acquire(ctx, weight); err != nil {
 		return nil, fmt.Errorf("wait for image processor: %w", err)
 	}

@@ -7,6 +7,7 @@ import (
 	"image"
 	"image/color"
 	"io"
+	"slices"
 	"testing"
 
 	"github.com/kovidgoyal/imaging"
@@ -122,17 +123,20 @@ func TestProcessor_RefusesUnusableFile(t *testing.T) {
 		content  []byte
 		expected error
 	}{
-		"empty":                 {nil, errUnsupportedFormat},
-		"GIF":                   {[]byte("GIF89a\x01\x00\x01\x00\x00\x00\x00"), errUnsupportedFormat},
-		"SVG":                   {[]byte(`<svg width="1" height="1"/>`), errUnsupportedFormat},
-		"HEIC":                  {[]byte("\x00\x00\x00\x18ftypheic\x00\x00\x00\x00mif1heic"), errHEIC},
-		"truncated JPEG":        {photo[:len(photo)/2], errDamaged},
-		"over 64 megapixels":    {buildPNGHeader(t, 8001, 8000), errTooManyPixels},
-		"overlong edge":         {buildPNGHeader(t, 70_000, 1), errEdgeTooLong},
-		"animated PNG":          {buildPNGWithChunk(t, buildPNGChunk(t, "acTL", []byte{0, 0, 0, 2, 0, 0, 0, 0})), errAnimated},
-		"oversized PNG profile": {buildPNGWithProfile(t, make([]byte, maxProfileBytes+1)), errDamaged},
-		"PNG chunk past end":    {buildPNGWithChunk(t, []byte("\x01\x00\x00\x00eXIf")), errDamaged},
-		"WebP chunk past end":   {[]byte(onePixelWebP + "EXIF\x00\x00\x00\x01"), errDamaged},
+		"empty":                  {nil, errUnsupportedFormat},
+		"GIF":                    {[]byte("GIF89a\x01\x00\x01\x00\x00\x00\x00"), errUnsupportedFormat},
+		"SVG":                    {[]byte(`<svg width="1" height="1"/>`), errUnsupportedFormat},
+		"HEIC":                   {[]byte("\x00\x00\x00\x18ftypheic\x00\x00\x00\x00mif1heic"), errHEIC},
+		"truncated JPEG":         {photo[:len(photo)/2], errDamaged},
+		"over 64 megapixels":     {buildPNGHeader(t, 8001, 8000, 8), errTooManyPixels},
+		"large progressive JPEG": {buildJPEGHeader(t, 0xffc2, 8000, 4001), errTooMuchMemory},
+		"large 16-bit PNG":       {buildPNGHeader(t, 8000, 4001, 16), errTooMuchMemory},
+		"too many JPEG scans":    {slices.Concat(photo, bytes.Repeat([]byte(scanHeaderPrefix), maxScanCount)), errDamaged},
+		"overlong edge":          {buildPNGHeader(t, 70_000, 1, 8), errEdgeTooLong},
+		"animated PNG":           {buildPNGWithChunk(t, buildPNGChunk(t, "acTL", []byte{0, 0, 0, 2, 0, 0, 0, 0})), errAnimated},
+		"oversized PNG profile":  {buildPNGWithProfile(t, make([]byte, maxProfileBytes+1)), errDamaged},
+		"PNG chunk past end":     {buildPNGWithChunk(t, []byte("\x01\x00\x00\x00eXIf")), errDamaged},
+		"WebP chunk past end":    {[]byte(onePixelWebP + "EXIF\x00\x00\x00\x01"), errDamaged},
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
@@ -140,6 +144,21 @@ func TestProcessor_RefusesUnusableFile(t *testing.T) {
 
 			assert.ErrorIs(t, err, testCase.expected)
 		})
+	}
+}
+
+func TestInspectHeader_WeighsPixelsByDecoderMemory(t *testing.T) {
+	t.Parallel()
+	for name, content := range map[string][]byte{
+		"baseline JPEG":    insertEXIF(t, buildJPEGHeader(t, 0xffc0, 8000, 8000), buildEXIF(t, 1)),
+		"progressive JPEG": buildJPEGHeader(t, 0xffc2, 8000, 4000),
+		"8-bit PNG":        buildPNGHeader(t, 8000, 8000, 8),
+		"16-bit PNG":       buildPNGHeader(t, 8000, 4000, 16),
+	} {
+		weightedCount, err := inspectHeader(io.NewSectionReader(bytes.NewReader(content), 0, int64(len(content))))
+
+		require.NoError(t, err, name)
+		assert.EqualValues(t, 64_000_000, weightedCount, name)
 	}
 }
 
@@ -182,4 +201,12 @@ func BenchmarkProcessor(b *testing.B) {
 			}
 		})
 	}
+}
+
+func FuzzApplyOrientation_KeepsPixelCount(f *testing.F) {
+	f.Add(buildEXIF(f, 6))
+	f.Fuzz(func(t *testing.T, exifData []byte) {
+		size := applyOrientation(imaging.New(2, 3, terracotta), exifData).Bounds().Size()
+		assert.Equal(t, 6, size.X*size.Y)
+	})
 }

@@ -21,10 +21,7 @@ import (
 // MaxUploadBytes is the size limit of one uploaded image.
 const MaxUploadBytes = 10 << 20
 
-var (
-	errFileTooLarge      = apperror.New(apperror.CodeTooLarge, "That photo is too large. The limit is 10 MB.")
-	errUploadInterrupted = apperror.New(apperror.CodeMalformedRequest, "The upload was interrupted. Please try again.")
-)
+var errFileTooLarge = apperror.New(apperror.CodeTooLarge, "That photo is too large. The limit is 10 MB.")
 
 // Service processes, stores and serves images.
 type Service struct {
@@ -95,10 +92,7 @@ func classifyCopyError(err error) error {
 	if _, isFileError := errors.AsType[*os.PathError](err); isFileError {
 		return wrapStorageError(err)
 	}
-	if refusal := apperror.Classify(err); refusal.Code == apperror.CodeTooLarge {
-		return refusal
-	}
-	return fmt.Errorf("%w: read upload: %w", errUploadInterrupted, err)
+	return apperror.ClassifyUploadError(err)
 }
 
 // ReadJPEG returns the full-size variant of an image.

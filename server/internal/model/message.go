@@ -40,13 +40,13 @@ const (
 	MessageReceived  MessageState = "received"
 )
 
-// MessageAction is the stored form of delivery.Action.
+// MessageAction is the main link of a message. Email shows it as a button.
 type MessageAction struct {
 	Label string `json:"label"`
 	URL   string `json:"url"`
 }
 
-// MessageCalendar is the stored form of delivery.CalendarPart.
+// MessageCalendar is an iCalendar invitation. Method is REQUEST or CANCEL.
 type MessageCalendar struct {
 	Method  string `json:"method"`
 	Content string `json:"content"`

@@ -30,4 +30,6 @@ type Payment struct {
 	Currency    string
 	Note        string
 	RecordedAt  time.Time
+	// IsImported marks a deposit that was paid on an unknown date before RecordedAt.
+	IsImported bool
 }

@@ -3,6 +3,7 @@ package model
 import (
 	"database/sql/driver"
 	"fmt"
+	"regexp"
 	"sync"
 	"time"
 	_ "time/tzdata" // The server does not depend on the zone files of its host.
@@ -10,6 +11,10 @@ import (
 
 // locationsByName caches time.LoadLocation, which parses the zone data on every call.
 var locationsByName sync.Map
+
+// ianaNamePattern excludes the other paths that time.LoadLocation finds in the zone directory of
+// a host, such as "localtime" and "Europe//Berlin".
+var ianaNamePattern = regexp.MustCompile(`^[A-Z][\w+-]*(/[A-Z][\w+-]*)*$`)
 
 // Timezone is an IANA time zone, stored by name.
 type Timezone struct {
@@ -22,7 +27,7 @@ func ParseTimezone(name string) (Timezone, error) {
 	if location, ok := cached.(*time.Location); ok {
 		return Timezone{Location: location}, nil
 	}
-	if name == "" || name == "Local" {
+	if !ianaNamePattern.MatchString(name) || name == "Local" {
 		return Timezone{}, fmt.Errorf("time zone %q is not an IANA name", name)
 	}
 	location, err := time.LoadLocation(name)

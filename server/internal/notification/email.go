@@ -65,7 +65,7 @@ func (s *Service) sendDigest(tx *gorm.DB, artistID uuid.UUID) error {
 			Channel:     model.ChannelEmail,
 			To:          user.Email,
 			Purpose:     delivery.PurposeSystem,
-			SenderName:  "Needlebook",
+			SenderName:  delivery.ProductName,
 			Subject:     content.subject,
 			Body:        content.body,
 			IsAutomated: true,

@@ -2,7 +2,6 @@ package notification
 
 import (
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -45,7 +44,7 @@ func (s *Service) Notify(tx *gorm.DB, input Input) error {
 		RequestID:  input.RequestID,
 		Kind:       input.Kind,
 		Title:      input.Title,
-		Body:       display.TruncateText(strings.Join(strings.Fields(input.Body), " "), maxBodyLength),
+		Body:       display.TruncateText(display.CollapseWhitespace(input.Body), maxBodyLength),
 		EmailDueAt: new(now.Add(emailDelay)),
 		CreatedAt:  now,
 	}).Error

@@ -50,7 +50,7 @@ func (s *Service) ClaimEntries(ctx context.Context, artistID, token uuid.UUID) (
 func claimGroups(tx *gorm.DB, artistID, token uuid.UUID) ([]uuid.UUID, error) {
 	// The lock orders a claim from the socket and one from background fetch.
 	var installation model.PushInstallation
-	err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).
+	err := tx.Clauses(database.ForUpdate).
 		Take(&installation, "artist_id = ? AND token = ?", artistID, token).Error
 	if err != nil {
 		return nil, fmt.Errorf("lock push installation of artist %s: %w", artistID, err)

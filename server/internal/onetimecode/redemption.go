@@ -9,9 +9,9 @@ import (
 	"unicode"
 
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"needlebook/server/internal/apperror"
+	"needlebook/server/internal/database"
 	"needlebook/server/internal/model"
 )
 
@@ -31,8 +31,6 @@ var (
 		fmt.Sprintf("A code allows %d tries. Ask for a new one.", maxFailureCount))
 )
 
-var lockForUpdate = clause.Locking{Strength: clause.LockingStrengthUpdate}
-
 // Operation is what a code authorises. It runs in the transaction that consumes the code.
 type Operation func(tx *gorm.DB, subject string) error
 
@@ -45,7 +43,7 @@ func (s *Service) CheckToken(ctx context.Context, purpose model.CodePurpose, lin
 // RedeemToken consumes the code whose link carries linkToken, and runs operation.
 func (s *Service) RedeemToken(ctx context.Context, purpose model.CodePurpose, linkToken string, operation Operation) error {
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		code, err := s.loadUsableLink(tx.Clauses(lockForUpdate), purpose, linkToken)
+		code, err := s.loadUsableLink(tx.Clauses(database.ForUpdate), purpose, linkToken)
 		if err != nil {
 			return err
 		}
@@ -61,7 +59,7 @@ func (s *Service) RedeemCode(ctx context.Context, scope Scope, typedCode string,
 	var mismatchErr error
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		var codes []model.OneTimeCode
-		if err := filterByScope(tx, scope).Clauses(lockForUpdate).Order("id DESC").Find(&codes).Error; err != nil {
+		if err := filterByScope(tx, scope).Clauses(database.ForUpdate).Order("id DESC").Find(&codes).Error; err != nil {
 			return fmt.Errorf("load %s codes: %w", scope.Purpose, err)
 		}
 		if len(codes) > 0 && codes[0].FailureCount >= maxFailureCount {

@@ -15,7 +15,7 @@ import (
 // ReportDepositPaid records that the client claims to have paid, and notifies the artist. It adds
 // no ledger entry, and does nothing when the deposit is not payable or is already reported.
 func (s *Service) ReportDepositPaid(ctx context.Context, request model.BookingRequest) error {
-	return s.withLockedDeposit(ctx, request.ArtistID, request.ID, func(tx *gorm.DB, deposit lockedDeposit) error {
+	return s.runWithLockedDeposit(ctx, request.ArtistID, request.ID, func(tx *gorm.DB, deposit lockedDeposit) error {
 		if !deposit.billing.DepositState.IsPayable() || deposit.request.DepositReportedAt != nil {
 			return nil
 		}
@@ -45,7 +45,7 @@ func (s *Service) NotifyOverdueDeposits(ctx context.Context) error {
 	}
 	var errs []error
 	for _, request := range requests {
-		errs = append(errs, s.withLockedDeposit(ctx, request.ArtistID, request.ID, s.notifyOverdueDeposit))
+		errs = append(errs, s.runWithLockedDeposit(ctx, request.ArtistID, request.ID, s.notifyOverdueDeposit))
 	}
 	return errors.Join(errs...)
 }

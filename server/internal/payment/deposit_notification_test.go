@@ -14,7 +14,7 @@ import (
 )
 
 func listNotifications(artist *testserver.Artist, kind contract.NotificationKind) []contract.Notification {
-	notifications := testserver.Decode[contract.NotificationPage](artist.Get("/notifications")).Items
+	notifications := artist.ListNotifications()
 	return slices.DeleteFunc(notifications, func(notification contract.Notification) bool { return notification.Kind != kind })
 }
 

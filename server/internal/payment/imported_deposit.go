@@ -29,6 +29,7 @@ func (s *Service) RecordImportedDeposits(tx *gorm.DB, owner model.Artist, reques
 			Currency:    request.Currency,
 			Note:        "Imported deposit",
 			RecordedAt:  s.Clock.Now(),
+			IsImported:  true,
 		})
 	}
 	if len(payments) == 0 {

@@ -55,7 +55,7 @@ func (l ledger) getLastKind() model.PaymentKind {
 func (s *Service) RecordPayment(ctx context.Context, artistID, requestID uuid.UUID, input EntryInput) (Billing, error) {
 	var billing Billing
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		request, err := lockRequest(tx, artistID, requestID)
+		request, err := database.LockOwned[model.BookingRequest](tx, artistID, requestID)
 		if err != nil {
 			return err
 		}
@@ -93,12 +93,8 @@ func (s *Service) appendEntry(tx *gorm.DB, request *model.BookingRequest, input 
 		return apperror.NewFieldError("amountMinor",
 			fmt.Sprintf("That's more than the %s you hold for this booking.", display.FormatMoney(paidMinor, request.Currency)))
 	}
-	err = tx.Create(&entry).Error
-	if database.ViolatesConstraint(err, "payments_pkey") {
-		return apperror.ErrNotFound
-	}
-	if err != nil {
-		return fmt.Errorf("create payment %s: %w", entry.ID, err)
+	if err := database.InsertUnique(tx, &entry); err != nil {
+		return err
 	}
 	return storeLedgerSummary(tx, *request, append(entries, entry))
 }
@@ -106,9 +102,9 @@ func (s *Service) appendEntry(tx *gorm.DB, request *model.BookingRequest, input 
 // DeletePayment removes a mistaken entry, unless a refund or forfeit would then exceed the payments.
 func (s *Service) DeletePayment(ctx context.Context, artistID, paymentID uuid.UUID) error {
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		var entry model.Payment
-		if err := tx.Take(&entry, "id = ? AND artist_id = ?", paymentID, artistID).Error; err != nil {
-			return fmt.Errorf("load payment %s: %w", paymentID, err)
+		entry, err := database.LoadOwned[model.Payment](tx, artistID, paymentID)
+		if err != nil {
+			return err
 		}
 		if entry.RequestID != nil {
 			if err := excludeFromLedgerSummary(tx, entry); err != nil {
@@ -123,7 +119,7 @@ func (s *Service) DeletePayment(ctx context.Context, artistID, paymentID uuid.UU
 }
 
 func excludeFromLedgerSummary(tx *gorm.DB, entry model.Payment) error {
-	request, err := lockRequest(tx, entry.ArtistID, *entry.RequestID)
+	request, err := database.LockOwned[model.BookingRequest](tx, entry.ArtistID, *entry.RequestID)
 	if err != nil {
 		return err
 	}

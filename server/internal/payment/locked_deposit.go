@@ -2,11 +2,12 @@ package payment
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"needlebook/server/internal/client"
+	"needlebook/server/internal/database"
 	"needlebook/server/internal/display"
 	"needlebook/server/internal/model"
 )
@@ -22,15 +23,15 @@ func (d lockedDeposit) formatOutstanding() string {
 	return display.FormatMoney(d.billing.DepositOutstandingMinor, d.billing.Currency)
 }
 
-// withLockedDeposit runs action in a transaction that holds the lock on the request.
-func (s *Service) withLockedDeposit(ctx context.Context, artistID, requestID uuid.UUID, action func(*gorm.DB, lockedDeposit) error) error {
+// runWithLockedDeposit runs action in a transaction that holds the lock on the request.
+func (s *Service) runWithLockedDeposit(ctx context.Context, artistID, requestID uuid.UUID, action func(*gorm.DB, lockedDeposit) error) error {
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
 		var deposit lockedDeposit
-		if deposit.request, err = lockRequest(tx, artistID, requestID); err != nil {
+		if deposit.request, err = database.LockOwned[model.BookingRequest](tx, artistID, requestID); err != nil {
 			return err
 		}
-		if err := tx.Take(&deposit.client, "id = ?", deposit.request.ClientID).Error; err != nil {
-			return fmt.Errorf("load client of request %s: %w", requestID, err)
+		if deposit.client, err = client.Load(tx, artistID, deposit.request.ClientID); err != nil {
+			return err
 		}
 		if deposit.billing, err = s.LoadBilling(tx, deposit.request); err != nil {
 			return err

@@ -27,7 +27,7 @@ SELECT currency,
 FROM (
 	SELECT currency, kind, amount_minor
 	FROM payments
-	WHERE artist_id = @artistID AND recorded_at >= @from AND recorded_at < @to
+	WHERE artist_id = @artistID AND recorded_at >= @from AND recorded_at < @to AND NOT is_imported
 	UNION ALL
 	SELECT currency, CASE WHEN deposit_due_at <= @now THEN 'overdue' ELSE 'due' END, deposit_minor - paid_minor
 	FROM booking_requests
@@ -76,7 +76,7 @@ func (s *Service) ListPayments(ctx context.Context, artistID uuid.UUID, month st
 			SELECT clients.name FROM booking_requests JOIN clients ON clients.id = booking_requests.client_id
 			WHERE booking_requests.id = payments.request_id
 		) AS client_name`).
-		Where("artist_id = ? AND recorded_at >= ? AND recorded_at < ?", artistID, from, to)
+		Where("artist_id = ? AND recorded_at >= ? AND recorded_at < ? AND NOT is_imported", artistID, from, to)
 	if page.Cursor != "" {
 		key, err := database.DecodeCursor[paymentSortKey](page.Cursor)
 		if err != nil {

@@ -9,10 +9,10 @@ import (
 
 	"needlebook/server/internal/apperror"
 	"needlebook/server/internal/artist"
+	"needlebook/server/internal/clock"
+	"needlebook/server/internal/database"
 	"needlebook/server/internal/model"
 )
-
-const maxDueDateDistance = 5 * 366 * 24 * time.Hour
 
 // Pricing is the price and deposit of a request, in minor units of its currency.
 type Pricing struct {
@@ -31,7 +31,7 @@ func (s *Service) UpdatePricing(ctx context.Context, artistID, requestID uuid.UU
 		if err != nil {
 			return err
 		}
-		request, err := lockRequest(tx, artistID, requestID)
+		request, err := database.LockOwned[model.BookingRequest](tx, artistID, requestID)
 		if err != nil {
 			return err
 		}
@@ -70,7 +70,7 @@ func (s *Service) validatePricing(pricing Pricing, fieldPrefix string) error {
 	if pricing.PriceMinor != nil && pricing.DepositMinor != nil && *pricing.DepositMinor > *pricing.PriceMinor {
 		return apperror.NewFieldError(fieldPrefix+"depositMinor", "The deposit can't be more than the price.")
 	}
-	if pricing.DepositDueAt != nil && pricing.DepositDueAt.Sub(s.Clock.Now()).Abs() > maxDueDateDistance {
+	if pricing.DepositDueAt != nil && clock.IsDistant(*pricing.DepositDueAt, s.Clock.Now()) {
 		return apperror.NewFieldError(fieldPrefix+"depositDueAt", "Choose a due date within 5 years of today.")
 	}
 	return nil

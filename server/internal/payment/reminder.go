@@ -34,7 +34,7 @@ var (
 // thread of a request. Repeating the requestedID of the latest reminder sends nothing.
 func (s *Service) SendReminder(ctx context.Context, artistID, requestID uuid.UUID, requestedID *uuid.UUID) error {
 	reminderID := database.ResolveID(requestedID)
-	return s.withLockedDeposit(ctx, artistID, requestID, func(tx *gorm.DB, deposit lockedDeposit) error {
+	return s.runWithLockedDeposit(ctx, artistID, requestID, func(tx *gorm.DB, deposit lockedDeposit) error {
 		var isRepeated bool
 		err := tx.Raw("SELECT deposit_reminder_id IS NOT DISTINCT FROM ? FROM booking_requests WHERE id = ?", reminderID, requestID).
 			Scan(&isRepeated).Error
@@ -95,7 +95,7 @@ func (s *Service) postReminder(tx *gorm.DB, deposit lockedDeposit) error {
 func formatReminder(owner model.Artist, deposit lockedDeposit) string {
 	dueText := "is due"
 	if dueAt := deposit.billing.DepositDueAt; dueAt != nil {
-		formatter := display.TimeFormatter{Timezone: owner.Timezone, ClockFormat: owner.ClockFormat}
+		formatter := display.NewArtistFormatter(owner)
 		dueText = "is due by " + formatter.FormatDateTime(*dueAt)
 		if deposit.billing.DepositState == DepositOverdue {
 			dueText = "was due on " + formatter.FormatDateTime(*dueAt)

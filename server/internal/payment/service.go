@@ -4,9 +4,7 @@ package payment
 import (
 	"fmt"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"needlebook/server/internal/chat"
 	"needlebook/server/internal/client"
@@ -23,17 +21,6 @@ type Service struct {
 	Chats         *chat.Service
 	Clients       *client.Service
 	Notifications *notification.Service
-}
-
-// lockRequest loads a request and serialises the changes to its pricing and ledger.
-func lockRequest(tx *gorm.DB, artistID, requestID uuid.UUID) (model.BookingRequest, error) {
-	var request model.BookingRequest
-	err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).
-		Take(&request, "id = ? AND artist_id = ?", requestID, artistID).Error
-	if err != nil {
-		return model.BookingRequest{}, fmt.Errorf("lock request %s: %w", requestID, err)
-	}
-	return request, nil
 }
 
 // updateRequest writes valuesByColumn to request and publishes the change.

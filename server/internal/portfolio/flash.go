@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"needlebook/server/internal/apperror"
+	"needlebook/server/internal/artist"
 	"needlebook/server/internal/database"
 	"needlebook/server/internal/display"
 	"needlebook/server/internal/media"
@@ -36,11 +37,7 @@ type FlashInput struct {
 
 // LoadFlashDesign also returns an archived design, which its requests still show.
 func LoadFlashDesign(db *gorm.DB, artistID, designID uuid.UUID) (model.FlashDesign, error) {
-	var design model.FlashDesign
-	if err := db.Take(&design, "id = ? AND artist_id = ?", designID, artistID).Error; err != nil {
-		return model.FlashDesign{}, fmt.Errorf("load flash design %s: %w", designID, err)
-	}
-	return design, nil
+	return database.LoadOwned[model.FlashDesign](db, artistID, designID)
 }
 
 // ListFlashDesigns returns the designs that are not archived: available ones first, then newest first.
@@ -60,7 +57,7 @@ func (s *Service) CreateFlashDesign(ctx context.Context, artistID uuid.UUID, inp
 		return model.FlashDesign{}, apperror.NewFieldError("imageId", "Add a picture of the design.")
 	}
 	design := model.FlashDesign{ID: database.ResolveID(input.ID), ArtistID: artistID, ImageID: *input.ImageID, CreatedAt: s.Clock.Now()}
-	err := s.runLocked(ctx, artistID, func(tx *gorm.DB, owner model.Artist) error {
+	err := artist.RunLocked(s.DB.WithContext(ctx), artistID, func(tx *gorm.DB, owner model.Artist) error {
 		if _, err := LoadFlashDesign(tx, artistID, design.ID); !errors.Is(err, gorm.ErrRecordNotFound) {
 			return err
 		}
@@ -80,7 +77,7 @@ func (s *Service) CreateFlashDesign(ctx context.Context, artistID uuid.UUID, inp
 
 // UpdateFlashDesign replaces the description of a design.
 func (s *Service) UpdateFlashDesign(ctx context.Context, artistID, designID uuid.UUID, input FlashInput) (model.FlashDesign, error) {
-	err := s.runLocked(ctx, artistID, func(tx *gorm.DB, owner model.Artist) error {
+	err := artist.RunLocked(s.DB.WithContext(ctx), artistID, func(tx *gorm.DB, owner model.Artist) error {
 		design, err := LoadFlashDesign(selectListedDesigns(tx), artistID, designID)
 		if err != nil {
 			return err
@@ -97,7 +94,7 @@ func (s *Service) UpdateFlashDesign(ctx context.Context, artistID, designID uuid
 		if err != nil {
 			return fmt.Errorf("update flash design %s: %w", designID, err)
 		}
-		return publishRequestUpdates(tx, design)
+		return realtime.PublishRequestUpdates(tx, "flash_design_id = ?", design.ID)
 	})
 	if err != nil {
 		return model.FlashDesign{}, err
@@ -107,7 +104,7 @@ func (s *Service) UpdateFlashDesign(ctx context.Context, artistID, designID uuid
 
 // ArchiveFlashDesign takes a design and its image off the public page. Its requests keep it.
 func (s *Service) ArchiveFlashDesign(ctx context.Context, artistID, designID uuid.UUID) error {
-	return s.runLocked(ctx, artistID, func(tx *gorm.DB, _ model.Artist) error {
+	return artist.RunLocked(s.DB.WithContext(ctx), artistID, func(tx *gorm.DB, _ model.Artist) error {
 		design, err := LoadFlashDesign(selectListedDesigns(tx), artistID, designID)
 		if err != nil {
 			return err
@@ -144,14 +141,7 @@ func insertFlashDesign(tx *gorm.DB, design model.FlashDesign) error {
 	if designCount >= maxFlashDesignCount {
 		return errTooManyFlashDesigns
 	}
-	err := tx.Create(&design).Error
-	if database.ViolatesConstraint(err, "flash_designs_pkey") {
-		return apperror.ErrNotFound
-	}
-	if err != nil {
-		return fmt.Errorf("insert flash design %s: %w", design.ID, err)
-	}
-	return nil
+	return database.InsertUnique(tx, &design)
 }
 
 // replaceFlashImage also updates the requests that use the previous image as their cover.
@@ -168,17 +158,4 @@ func (s *Service) replaceFlashImage(tx *gorm.DB, design model.FlashDesign, image
 		return fmt.Errorf("replace image of flash design %s: %w", design.ID, err)
 	}
 	return media.Delete(tx, design.ArtistID, previousImageID)
-}
-
-func publishRequestUpdates(tx *gorm.DB, design model.FlashDesign) error {
-	var requestIDs []uuid.UUID
-	if err := tx.Model(&model.BookingRequest{}).Where("flash_design_id = ?", design.ID).Pluck("id", &requestIDs).Error; err != nil {
-		return fmt.Errorf("list requests of flash design %s: %w", design.ID, err)
-	}
-	for _, requestID := range requestIDs {
-		if err := realtime.Publish(tx, realtime.RequestUpdated, design.ArtistID, requestID); err != nil {
-			return err
-		}
-	}
-	return nil
 }

@@ -44,8 +44,8 @@ func (s *Service) ListItems(ctx context.Context, artistID uuid.UUID) ([]model.Po
 func (s *Service) CreateItem(ctx context.Context, artistID uuid.UUID, input ItemInput) (model.PortfolioItem, error) {
 	itemID := database.ResolveID(input.ID)
 	var item model.PortfolioItem
-	err := s.runLocked(ctx, artistID, func(tx *gorm.DB, _ model.Artist) (err error) {
-		if item, err = loadItem(tx, artistID, itemID); !errors.Is(err, gorm.ErrRecordNotFound) {
+	err := artist.RunLocked(s.DB.WithContext(ctx), artistID, func(tx *gorm.DB, _ model.Artist) (err error) {
+		if item, err = database.LoadOwned[model.PortfolioItem](tx, artistID, itemID); !errors.Is(err, gorm.ErrRecordNotFound) {
 			return err
 		}
 		if err := s.Media.Attach(tx, artistID, input.ImageID, media.Attachment{IsPublic: true}); err != nil {
@@ -83,8 +83,8 @@ func (s *Service) AddHealedImage(tx *gorm.DB, artistID, imageID uuid.UUID) (mode
 // UpdateItem changes the texts of an item.
 func (s *Service) UpdateItem(ctx context.Context, artistID, itemID uuid.UUID, patch ItemPatch) (model.PortfolioItem, error) {
 	var item model.PortfolioItem
-	err := s.runLocked(ctx, artistID, func(tx *gorm.DB, _ model.Artist) (err error) {
-		if item, err = loadItem(tx, artistID, itemID); err != nil {
+	err := artist.RunLocked(s.DB.WithContext(ctx), artistID, func(tx *gorm.DB, _ model.Artist) (err error) {
+		if item, err = database.LoadOwned[model.PortfolioItem](tx, artistID, itemID); err != nil {
 			return err
 		}
 		applyItemPatch(&item, patch)
@@ -98,8 +98,8 @@ func (s *Service) UpdateItem(ctx context.Context, artistID, itemID uuid.UUID, pa
 
 // DeleteItem removes an item and erases its image. A healed photo becomes private again instead.
 func (s *Service) DeleteItem(ctx context.Context, artistID, itemID uuid.UUID) error {
-	return s.runLocked(ctx, artistID, func(tx *gorm.DB, _ model.Artist) error {
-		item, err := loadItem(tx, artistID, itemID)
+	return artist.RunLocked(s.DB.WithContext(ctx), artistID, func(tx *gorm.DB, _ model.Artist) error {
+		item, err := database.LoadOwned[model.PortfolioItem](tx, artistID, itemID)
 		if err != nil {
 			return err
 		}
@@ -126,14 +126,7 @@ func (s *Service) prependItem(tx *gorm.DB, item *model.PortfolioItem) error {
 		item.Position = items[0].Position - 1
 	}
 	item.CreatedAt = s.Clock.Now()
-	err = tx.Create(item).Error
-	if database.ViolatesConstraint(err, "portfolio_items_pkey") {
-		return apperror.ErrNotFound
-	}
-	if err != nil {
-		return fmt.Errorf("insert portfolio item %s: %w", item.ID, err)
-	}
-	return nil
+	return database.InsertUnique(tx, item)
 }
 
 func applyItemPatch(item *model.PortfolioItem, patch ItemPatch) {
@@ -146,14 +139,6 @@ func applyItemPatch(item *model.PortfolioItem, patch ItemPatch) {
 	if patch.StyleTag != nil {
 		item.StyleTag = display.CollapseWhitespace(*patch.StyleTag)
 	}
-}
-
-func loadItem(db *gorm.DB, artistID, itemID uuid.UUID) (model.PortfolioItem, error) {
-	var item model.PortfolioItem
-	if err := db.Take(&item, "id = ? AND artist_id = ?", itemID, artistID).Error; err != nil {
-		return model.PortfolioItem{}, fmt.Errorf("load portfolio item %s: %w", itemID, err)
-	}
-	return item, nil
 }
 
 func loadItems(db *gorm.DB, artistID uuid.UUID) ([]model.PortfolioItem, error) {

@@ -10,13 +10,14 @@ import (
 	"gorm.io/gorm"
 
 	"needlebook/server/internal/apperror"
+	"needlebook/server/internal/artist"
 	"needlebook/server/internal/model"
 )
 
 // ReorderItems sets the display order to itemIDs. Items that it omits, such as one just added on
 // another device, come first in their present order.
 func (s *Service) ReorderItems(ctx context.Context, artistID uuid.UUID, itemIDs []uuid.UUID) ([]model.PortfolioItem, error) {
-	err := s.runLocked(ctx, artistID, func(tx *gorm.DB, _ model.Artist) error {
+	err := artist.RunLocked(s.DB.WithContext(ctx), artistID, func(tx *gorm.DB, _ model.Artist) error {
 		items, err := loadItems(tx, artistID)
 		if err != nil {
 			return err

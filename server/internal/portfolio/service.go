@@ -2,15 +2,10 @@
 package portfolio
 
 import (
-	"context"
-
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"needlebook/server/internal/artist"
 	"needlebook/server/internal/clock"
 	"needlebook/server/internal/media"
-	"needlebook/server/internal/model"
 )
 
 // Service manages portfolio items and flash designs.
@@ -18,15 +13,4 @@ type Service struct {
 	DB    *gorm.DB
 	Clock clock.Clock
 	Media *media.Service
-}
-
-// runLocked runs write in a transaction that holds artist.Lock.
-func (s *Service) runLocked(ctx context.Context, artistID uuid.UUID, write func(*gorm.DB, model.Artist) error) error {
-	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		owner, err := artist.Lock(tx, artistID)
-		if err != nil {
-			return err
-		}
-		return write(tx, owner)
-	})
 }

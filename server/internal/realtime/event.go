@@ -59,3 +59,14 @@ func PublishAll(tx *gorm.DB, events []Event) error {
 	}
 	return nil
 }
+
+// PublishRequestUpdates publishes RequestUpdated for each request that condition selects.
+func PublishRequestUpdates(tx *gorm.DB, condition string, value any) error {
+	var events []Event
+	err := tx.Table("booking_requests").Select("?::text AS type, artist_id, id AS resource_id", RequestUpdated).
+		Where(condition, value).Scan(&events).Error
+	if err != nil {
+		return fmt.Errorf("list requests where %s: %w", condition, err)
+	}
+	return PublishAll(tx, events)
+}

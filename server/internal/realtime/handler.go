@@ -4,6 +4,7 @@ import (
 	"context"
 	"log/slog"
 	"net/http"
+	"time"
 
 	"github.com/gorilla/websocket"
 
@@ -19,7 +20,7 @@ func (s *Service) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 		return // Upgrade has written the error response.
 	}
 	ctx, cancel := context.WithCancelCause(request.Context())
-	accepted := &socket{conn: conn, frames: make(chan []byte, frameQueueLength), cancel: cancel}
+	accepted := &socket{conn: conn, timeouts: s.Timeouts, frames: make(chan []byte, frameQueueLength), cancel: cancel}
 
 	if s.addSocket(accepted) {
 		defer s.removeSocket(accepted)
@@ -67,7 +68,8 @@ func (s *Service) serveSocket(ctx context.Context, accepted *socket) (closeCode 
 		return websocket.CloseGoingAway
 	}
 
-	unsubscribe := s.subscribe(artistID, accepted)
+	accepted.recheckCredentials = func() { s.closeIfRevoked(ctx, accepted, credentials) }
+	unsubscribe := s.subscribeSocket(artistID, accepted)
 	defer unsubscribe()
 	// A revocation between the first check and the subscription did not reach this socket.
 	if _, err := s.authenticator.AuthenticateSocket(ctx, credentials); err != nil {
@@ -81,9 +83,27 @@ func (s *Service) serveSocket(ctx context.Context, accepted *socket) (closeCode 
 	return websocket.CloseNormalClosure
 }
 
+// closeIfRevoked authenticates openSocket again, and repeats that while the database is unavailable.
+func (s *Service) closeIfRevoked(ctx context.Context, openSocket *socket, credentials []byte) {
+	for {
+		_, err := s.authenticator.AuthenticateSocket(ctx, credentials)
+		if err == nil {
+			return
+		}
+		if !apperror.IsServerFault(err) {
+			openSocket.requestClose(websocket.ClosePolicyViolation)
+		}
+		select {
+		case <-ctx.Done():
+			return
+		case <-time.After(recheckRetryDelay):
+		}
+	}
+}
+
 // classifyFailure returns the close code for err, and logs err if it is not a refusal.
 func classifyFailure(ctx context.Context, err error) (closeCode int) {
-	if apperror.Classify(err).Code != apperror.CodeInternal {
+	if !apperror.IsServerFault(err) {
 		return websocket.ClosePolicyViolation
 	}
 	if ctx.Err() == nil {

@@ -28,6 +28,7 @@ type EventEncoder interface {
 type Service struct {
 	// CheckOrigin replaces the same-origin check of the handshake. Set it before serving.
 	CheckOrigin func(*http.Request) bool
+	Timeouts    Timeouts
 
 	authenticator Authenticator
 	encoder       EventEncoder
@@ -46,6 +47,7 @@ type Service struct {
 // NewService returns a service without sockets.
 func NewService(authenticator Authenticator, encoder EventEncoder) *Service {
 	return &Service{
+		Timeouts:          defaultTimeouts,
 		authenticator:     authenticator,
 		encoder:           encoder,
 		listening:         make(chan struct{}),
@@ -87,12 +89,16 @@ func (s *Service) HandleNotification(payload string) {
 	}
 }
 
-// HandleConnect implements database.Subscriber. It tells every app to refetch what it missed.
+// HandleConnect implements database.Subscriber. It tells every app to refetch what it missed,
+// and authenticates every socket again, because a SessionsRevoked event may be among that.
 func (s *Service) HandleConnect() {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	for _, artistStream := range s.streamsByArtistID {
 		artistStream.enqueueEvent(Event{Type: Ready})
+		for openSocket := range artistStream.sockets {
+			s.goroutines.Go(openSocket.recheckCredentials)
+		}
 	}
 	s.listeningOnce.Do(func() { close(s.listening) })
 }

@@ -48,7 +48,11 @@ type fixture struct {
 
 func newFixture(t *testing.T, encoder fakeEncoder) fixture {
 	t.Helper()
-	service := realtime.NewService(fakeAuthenticator{}, encoder)
+	return startService(t, realtime.NewService(fakeAuthenticator{}, encoder))
+}
+
+func startService(t *testing.T, service *realtime.Service) fixture {
+	t.Helper()
 	service.HandleConnect()
 	httpServer := httptest.NewServer(service)
 	ctx, cancel := context.WithCancel(t.Context())
@@ -61,12 +65,17 @@ func newFixture(t *testing.T, encoder fakeEncoder) fixture {
 	return fixture{t: t, service: service, url: "ws://" + httpServer.Listener.Addr().String(), shutDown: cancel}
 }
 
-func (f fixture) openSocket(artistID uuid.UUID) *websocket.Conn {
+func (f fixture) dialSocket() *websocket.Conn {
 	conn, response, err := new(websocket.Dialer).DialContext(f.t.Context(), f.url, nil)
 	require.NoError(f.t, err)
 	require.NoError(f.t, response.Body.Close())
 	f.t.Cleanup(func() { require.NoError(f.t, conn.Close()) })
 	require.NoError(f.t, conn.SetReadDeadline(time.Now().Add(2*time.Minute)))
+	return conn
+}
+
+func (f fixture) openSocket(artistID uuid.UUID) *websocket.Conn {
+	conn := f.dialSocket()
 	require.NoError(f.t, conn.WriteMessage(websocket.TextMessage, []byte(artistID.String())))
 	require.Equal(f.t, "ready", f.readFrame(conn))
 	return conn

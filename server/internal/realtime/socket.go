@@ -10,20 +10,32 @@ import (
 )
 
 const (
-	maxFrameBytes         = 4096
-	frameQueueLength      = 512
-	authenticationTimeout = 10 * time.Second
-	writeTimeout          = 10 * time.Second
-	closeTimeout          = time.Second
-	pingInterval          = 25 * time.Second
-	pongTimeout           = 60 * time.Second
+	maxFrameBytes     = 4096
+	frameQueueLength  = 512
+	writeTimeout      = 10 * time.Second
+	closeTimeout      = time.Second
+	recheckRetryDelay = time.Second
 )
+
+// Timeouts says when a socket whose peer sends nothing is closed.
+type Timeouts struct {
+	// Authentication bounds the wait for the first frame.
+	Authentication time.Duration
+	PingInterval   time.Duration
+	// Pong bounds the time between two pongs.
+	Pong time.Duration
+}
+
+var defaultTimeouts = Timeouts{Authentication: 10 * time.Second, PingInterval: 25 * time.Second, Pong: 60 * time.Second}
 
 // socket is one connection. Only writeFrames writes data frames to it.
 type socket struct {
-	conn   *websocket.Conn
-	frames chan []byte
-	cancel context.CancelCauseFunc
+	conn     *websocket.Conn
+	frames   chan []byte
+	cancel   context.CancelCauseFunc
+	timeouts Timeouts
+	// recheckCredentials is set before the socket joins a stream.
+	recheckCredentials func()
 }
 
 // requestClose ends the context of the socket. It never blocks, and the first closeCode counts.
@@ -53,7 +65,7 @@ func (s *socket) closeWhenDone(ctx context.Context) error {
 
 func (s *socket) readFirstFrame() ([]byte, error) {
 	s.conn.SetReadLimit(maxFrameBytes)
-	if err := s.conn.SetReadDeadline(time.Now().Add(authenticationTimeout)); err != nil {
+	if err := s.conn.SetReadDeadline(time.Now().Add(s.timeouts.Authentication)); err != nil {
 		return nil, fmt.Errorf("set authentication deadline: %w", err)
 	}
 	_, frame, err := s.conn.ReadMessage()
@@ -63,7 +75,7 @@ func (s *socket) readFirstFrame() ([]byte, error) {
 // discardFrames reads until the peer is gone. Pongs and close frames are handled only during a read.
 func (s *socket) discardFrames() {
 	defer s.requestClose(websocket.CloseNormalClosure)
-	extendDeadline := func(string) error { return s.conn.SetReadDeadline(time.Now().Add(pongTimeout)) }
+	extendDeadline := func(string) error { return s.conn.SetReadDeadline(time.Now().Add(s.timeouts.Pong)) }
 	s.conn.SetPongHandler(extendDeadline)
 	for err := extendDeadline(""); err == nil; {
 		_, _, err = s.conn.ReadMessage()
@@ -72,7 +84,7 @@ func (s *socket) discardFrames() {
 
 // writeFrames writes firstFrame, then queued frames and pings, until ctx ends or a write fails.
 func (s *socket) writeFrames(ctx context.Context, firstFrame []byte) {
-	pings := time.NewTicker(pingInterval)
+	pings := time.NewTicker(s.timeouts.PingInterval)
 	defer pings.Stop()
 	for err := s.writeFrame(websocket.TextMessage, firstFrame); err == nil; {
 		select {

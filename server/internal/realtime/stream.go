@@ -43,8 +43,8 @@ func (s *stream) closeSockets(closeCode int) {
 	}
 }
 
-// subscribe sends the events of artistID to subscriber until unsubscribe is called.
-func (s *Service) subscribe(artistID uuid.UUID, subscriber *socket) (unsubscribe func()) {
+// subscribeSocket sends the events of artistID to subscriber until unsubscribe is called.
+func (s *Service) subscribeSocket(artistID uuid.UUID, subscriber *socket) (unsubscribe func()) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	artistStream, exists := s.streamsByArtistID[artistID]

@@ -17,7 +17,7 @@ func (s *Service) enqueueConfirmation(tx *gorm.DB, subscription Subscription) er
 		Subject: "Confirm your place on the waitlist for " + artistName,
 		Body: fmt.Sprintf("Confirm your address and we'll send you one email each time %s opens their books.\n\n"+
 			"If you didn't ask for this, you can ignore it and you won't be added.", artistName),
-		Action: &delivery.Action{Label: "Join the waitlist", URL: s.buildEntryURL(subscription.Entry)},
+		Action: &model.MessageAction{Label: "Join the waitlist", URL: s.buildEntryURL(subscription.Entry)},
 	})
 }
 
@@ -25,13 +25,13 @@ func (s *Service) enqueueAnnouncement(tx *gorm.DB, subscription Subscription) er
 	owner := subscription.Artist
 	body := fmt.Sprintf("You asked to hear when %s opens their books. They're taking requests now.", owner.DisplayName)
 	if owner.IntakeClosesAt != nil {
-		formatter := display.TimeFormatter{Timezone: owner.Timezone, ClockFormat: owner.ClockFormat}
+		formatter := display.NewArtistFormatter(owner)
 		body += fmt.Sprintf("\n\nBooks close on %s.", formatter.FormatDateTime(*owner.IntakeClosesAt))
 	}
 	return s.enqueueMail(tx, subscription, delivery.Envelope{
 		Subject: owner.DisplayName + ": books are open",
 		Body:    body,
-		Action:  &delivery.Action{Label: "Request a tattoo", URL: s.Links.ProfileURL(owner.Handle)},
+		Action:  &model.MessageAction{Label: "Request a tattoo", URL: s.Links.BuildProfileURL(owner.Handle)},
 	})
 }
 

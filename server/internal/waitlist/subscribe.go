@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"needlebook/server/internal/apperror"
+	"needlebook/server/internal/artist"
 	"needlebook/server/internal/contact"
 	"needlebook/server/internal/database"
 	"needlebook/server/internal/model"
@@ -23,13 +24,11 @@ const (
 	unconfirmedLifetime           = 7 * 24 * time.Hour
 )
 
-var errUnpublished = apperror.New(apperror.CodeIntakeClosed, "Not accepting requests")
-
 // Subscribe mails a confirmation link to rawEmail. It also succeeds, without mail, for a confirmed
 // address and past a limit, so that its result does not reveal who is on a waitlist.
 func (s *Service) Subscribe(ctx context.Context, owner model.Artist, rawEmail string) error {
 	if !owner.Published {
-		return errUnpublished
+		return artist.ErrNotAcceptingRequests
 	}
 	email, err := contact.NormalizeEmail(rawEmail)
 	if err != nil {

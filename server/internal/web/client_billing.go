@@ -57,7 +57,7 @@ func buildPayableDepositView(view booking.ClientView, billing payment.Billing) *
 			result.Heading, duePrefix = deposit+" overdue", "It was due "
 		}
 		if billing.DepositDueAt != nil {
-			result.Details = []string{duePrefix + newTimeFormatter(view.Artist).FormatDateTime(*billing.DepositDueAt)}
+			result.Details = []string{duePrefix + display.NewArtistFormatter(view.Artist).FormatDateTime(*billing.DepositDueAt)}
 		}
 		result.Instructions = cmp.Or(view.Artist.PaymentInstructions, "Ask "+view.Artist.DisplayName+" below how to pay.")
 		result.ReportPath = buildClientBookingPath(view.Request) + "/deposit"

@@ -90,13 +90,13 @@ func (h *Handler) renderClientBooking(c *gin.Context, status int, view booking.C
 
 func (h *Handler) buildOpenOfferView(view booking.ClientView) *openOfferView {
 	offer := view.OpenOffer
-	if offer == nil || !h.Clock.Now().Before(offer.ExpiresAt) {
+	if offer == nil {
 		return nil
 	}
 	return &openOfferView{
 		Path:      buildOfferPath(*offer),
 		Summary:   joinDetails(display.FormatCount(len(offer.Starts), "time")+" on offer", display.FormatDuration(offer.DurationMin)),
-		ExpiresAt: newTimeFormatter(view.Artist).FormatDateTime(offer.ExpiresAt),
+		ExpiresAt: display.NewArtistFormatter(view.Artist).FormatDateTime(offer.ExpiresAt),
 	}
 }
 

@@ -1,7 +1,6 @@
 package web
 
 import (
-	"cmp"
 	"context"
 	"net/http"
 	"strings"
@@ -13,14 +12,12 @@ import (
 	"needlebook/server/internal/apperror"
 	"needlebook/server/internal/booking"
 	"needlebook/server/internal/chat"
-	"needlebook/server/internal/model"
 )
 
 const (
 	replyBodyField   = "body"
 	replyPhotosField = "photos"
 	maxReplyLength   = 4000
-	maxNoteLength    = 2000
 	rescheduleText   = "I’d like to reschedule."
 )
 
@@ -58,12 +55,10 @@ func (h *Handler) requestReschedule(c *gin.Context, view booking.ClientView) err
 	if err != nil {
 		return err
 	}
-	switch note := strings.TrimSpace(posted.Values.Get(noteField)); {
-	case !isAllowed:
+	note := strings.TrimSpace(posted.Values.Get(noteField))
+	if !isAllowed {
 		err = h.newRateLimitError()
-	case utf8.RuneCountInString(note) > maxNoteLength:
-		err = apperror.NewFieldError(noteField, "Please keep your note to 2,000 characters.")
-	default:
+	} else if err = chat.ValidateNote(note); err == nil {
 		err = h.receiveMessage(c.Request.Context(), view, posted, strings.TrimSpace(rescheduleText+"\n\n"+note))
 	}
 	if err != nil {
@@ -88,8 +83,6 @@ func (h *Handler) receiveMessage(ctx context.Context, view booking.ClientView, p
 		return h.Chats.Receive(tx, chat.Incoming{
 			ID:       new(posted.deriveRowID(view.Request.ID)),
 			Request:  view.Request,
-			Channel:  *cmp.Or(view.Client.PreferredChannel, new(model.ChannelEmail)),
-			Kind:     model.MessageChat,
 			Body:     body,
 			ImageIDs: posted.ImageIDsByField[replyPhotosField],
 		})

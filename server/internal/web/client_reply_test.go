@@ -39,6 +39,18 @@ func TestReply_RepeatedPostCreatesOneMessage(t *testing.T) {
 	assert.Len(t, f.listInboundMessages(), 1)
 }
 
+func TestReply_RepostWithAnotherPhotoIsKept(t *testing.T) {
+	t.Parallel()
+	f := newRequestFixture(t)
+	values := f.openPage(f.bookingPath).getFormValues()
+
+	for _, width := range []int{40, 40, 50} {
+		f.submitForm(f.bookingPath+"/messages", values, testserver.File{FieldName: "photos", Content: testserver.EncodeJPEG(width, 30)})
+	}
+
+	assert.Len(t, f.listInboundMessages(), 2)
+}
+
 func TestReply_RefusesInvalidBodyAndKeepsIt(t *testing.T) {
 	t.Parallel()
 	f := newRequestFixture(t)

@@ -9,6 +9,7 @@ import (
 
 	"needlebook/server/internal/booking"
 	"needlebook/server/internal/database"
+	"needlebook/server/internal/display"
 	"needlebook/server/internal/model"
 )
 
@@ -47,7 +48,7 @@ func (h *Handler) loadThreadView(ctx context.Context, view booking.ClientView, c
 	}
 	bookingPath := buildClientBookingPath(view.Request)
 	thread := threadView{
-		Zone:         newTimeFormatter(view.Artist).FormatZone(),
+		Zone:         display.NewArtistFormatter(view.Artist).FormatZone(),
 		ReplyPath:    bookingPath + "/messages",
 		Alert:        posted.Error,
 		SubmissionID: uuid.NewString(),
@@ -73,7 +74,7 @@ func (h *Handler) buildMessageView(owner model.Artist, message model.Message) me
 	view := messageView{
 		Sender: owner.DisplayName,
 		Body:   message.Body,
-		SentAt: formatShortDateTime(newTimeFormatter(owner), message.CreatedAt),
+		SentAt: formatShortDateTime(display.NewArtistFormatter(owner), message.CreatedAt),
 	}
 	if message.Direction == model.DirectionIn {
 		view.IsFromClient, view.Sender = true, "You"

@@ -76,9 +76,7 @@ func (h *Handler) renderErasure(c *gin.Context, status int, templateName string,
 	data.ArtistName = view.Artist.DisplayName
 	data.IsWhatsapp = preferredContact.Channel == model.ChannelWhatsapp
 	data.ConsentRetentionDays = consent.RetentionDays
-	data.HasUpcomingAppointment = slices.ContainsFunc(view.Appointments, func(appointment model.Appointment) bool {
-		return appointment.Status == model.AppointmentScheduled && appointment.EndAt.After(h.Clock.Now())
-	})
+	data.HasUpcomingAppointment = slices.ContainsFunc(view.Appointments, h.isUpcoming)
 	return h.renderPage(c, status, page{Template: templateName, Title: "Delete my data", Artist: h.buildArtistView(view.Artist), Data: data})
 }
 

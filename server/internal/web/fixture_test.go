@@ -69,9 +69,7 @@ func (f pageFixture) closeIntake() {
 
 func (f pageFixture) createFlashDesign() contract.FlashDesign {
 	f.t.Helper()
-	return testserver.Decode[contract.FlashDesign](f.Post("/flash-designs", testserver.JSON{
-		"imageId": f.UploadImage().ID, "title": "Fern", "sizeCm": 12, "priceMinor": 14000, "durationMin": 120, "isRepeatable": false,
-	}))
+	return f.CreateFlashDesign(testserver.JSON{"title": "Fern", "priceMinor": 14000})
 }
 
 func (f pageFixture) takeFlashDesign(designID uuid.UUID) {
@@ -165,7 +163,7 @@ func (f requestFixture) setPricing() {
 func (f requestFixture) listInboundMessages() []contract.Message {
 	f.t.Helper()
 	var inbound []contract.Message
-	for _, message := range testserver.Decode[contract.MessagePage](f.Get(f.apiPath + "/messages")).Items {
+	for _, message := range f.ListMessages(f.requestID) {
 		if message.Direction == contract.MessageDirectionIn {
 			inbound = append(inbound, message)
 		}

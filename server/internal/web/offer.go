@@ -7,13 +7,10 @@ import (
 
 	"github.com/gin-gonic/gin"
 
-	"needlebook/server/internal/apperror"
 	"needlebook/server/internal/booking"
 	"needlebook/server/internal/display"
 	"needlebook/server/internal/model"
 )
-
-var errStartMissing = apperror.NewFieldError("startAt", "Choose one of the offered times.")
 
 type offerData struct {
 	Path         string
@@ -64,7 +61,7 @@ func (h *Handler) pickSlot(c *gin.Context) error {
 	}
 	startAt, err := time.Parse(time.RFC3339, posted.Values.Get("startAt"))
 	if err != nil {
-		err = errStartMissing
+		err = booking.ErrStartNotOffered
 	} else {
 		err = h.Bookings.PickSlot(c.Request.Context(), c.Param("token"), startAt)
 	}
@@ -104,7 +101,7 @@ func (h *Handler) renderOffer(c *gin.Context, status int, alert string) error {
 }
 
 func (h *Handler) buildOfferData(view booking.OfferView) offerData {
-	offer, formatter := view.Offer, newTimeFormatter(view.Artist)
+	offer, formatter := view.Offer, display.NewArtistFormatter(view.Artist)
 	price := ""
 	if view.Request.PriceMinor != nil && offer.Kind == model.AppointmentTattoo {
 		price = display.FormatMoney(*view.Request.PriceMinor, view.Request.Currency)

@@ -1,6 +1,7 @@
 package web
 
 import (
+	"crypto/sha256"
 	"errors"
 	"fmt"
 	"io"
@@ -46,6 +47,8 @@ type postedForm struct {
 	FieldErrors []apperror.FieldError
 	// Error is a refusal of the whole form.
 	Error string
+	// uploadHashes concatenates the SHA-256 of each stored file.
+	uploadHashes []byte
 }
 
 // uploadPolicy says which files readForm stores. Its zero value stores none.
@@ -129,12 +132,14 @@ func (h *Handler) storeImage(c *gin.Context, artistID uuid.UUID, part *multipart
 	if !posted.checkImageCapacity(field) {
 		return
 	}
-	image, err := h.Media.Store(c.Request.Context(), artistID, part)
+	contentHash := sha256.New()
+	image, err := h.Media.Store(c.Request.Context(), artistID, io.TeeReader(part, contentHash))
 	if err != nil {
 		posted.addFieldError(field, classifyError(c, err).Detail)
 		return
 	}
 	posted.ImageIDsByField[field] = append(posted.ImageIDsByField[field], image.ID)
+	posted.uploadHashes = contentHash.Sum(posted.uploadHashes)
 }
 
 // restoreImages puts the images of an earlier, rejected post before the new ones of their field.

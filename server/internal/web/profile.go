@@ -143,13 +143,10 @@ func (h *Handler) loadProfileData(ctx context.Context, owner model.Artist, isInt
 
 // buildLinkPreview describes the page at subpath of the profile of owner.
 func (h *Handler) buildLinkPreview(owner model.Artist, subpath string) *linkPreview {
-	description := []rune(display.CollapseWhitespace(owner.Bio))
-	if len(description) > maxDescriptionLength {
-		description = append(description[:maxDescriptionLength], '…')
-	}
+	description := display.TruncateText(display.CollapseWhitespace(owner.Bio), maxDescriptionLength)
 	return &linkPreview{
-		URL:         h.Links.ProfileURL(owner.Handle) + subpath,
-		Description: cmp.Or(string(description), "Request a tattoo from "+owner.DisplayName+"."),
+		URL:         h.Links.BuildProfileURL(owner.Handle) + subpath,
+		Description: cmp.Or(description, "Request a tattoo from "+owner.DisplayName+"."),
 		ImageURL:    h.buildArtistView(owner).AvatarURL,
 	}
 }

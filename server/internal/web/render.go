@@ -114,7 +114,7 @@ func (h *Handler) renderError(c *gin.Context, err error) {
 // classifyError returns what the client is told about err, and logs err if it is not a refusal.
 func classifyError(c *gin.Context, err error) *apperror.Error {
 	refusal := apperror.Classify(err)
-	if refusal.Code.HTTPStatus() >= http.StatusInternalServerError && c.Request.Context().Err() == nil {
+	if apperror.IsServerFault(err) && c.Request.Context().Err() == nil {
 		slog.ErrorContext(c.Request.Context(), "page failed", "route", c.FullPath(), "error", err)
 	}
 	return refusal

@@ -10,10 +10,10 @@ import (
 const submissionIDField = "submissionId"
 
 // deriveRowID returns the ID of the row that the post creates under parentID. Repeating a post
-// repeats the ID. Going back and changing the answers gives a new one, so that they are not lost.
+// repeats the ID. Going back and changing an answer or a photo gives a new one, so that it is not lost.
 func (p *postedForm) deriveRowID(parentID uuid.UUID) uuid.UUID {
 	if p.Values.Get(submissionIDField) == "" {
 		return database.NewID()
 	}
-	return uuid.NewSHA1(parentID, []byte(p.Values.Encode()))
+	return uuid.NewSHA1(parentID, append([]byte(p.Values.Encode()), p.uploadHashes...))
 }

@@ -17,10 +17,6 @@ type intervalView struct {
 	Zone      string
 }
 
-func newTimeFormatter(owner model.Artist) display.TimeFormatter {
-	return display.TimeFormatter{Timezone: owner.Timezone, ClockFormat: owner.ClockFormat}
-}
-
 func (h *Handler) buildIntervalView(formatter display.TimeFormatter, startAt, endAt time.Time) intervalView {
 	localStart := startAt.In(formatter.Timezone.Location)
 	view := intervalView{

@@ -6,6 +6,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"needlebook/server/internal/artist"
+	"needlebook/server/internal/display"
 	"needlebook/server/internal/model"
 	"needlebook/server/internal/waitlist"
 )
@@ -39,7 +40,7 @@ func buildWaitlistPath(owner model.Artist) string { return "/" + owner.Handle + 
 func (h *Handler) buildWaitlistForm(owner model.Artist, posted postedForm) *waitlistForm {
 	content := &waitlistForm{Path: buildWaitlistPath(owner), Alert: posted.Error, Email: buildEmailField(posted)}
 	if opensAt := owner.IntakeOpensAt; opensAt != nil && opensAt.After(h.Clock.Now()) {
-		content.OpensAt = newTimeFormatter(owner).FormatDateTime(*opensAt)
+		content.OpensAt = display.NewArtistFormatter(owner).FormatDateTime(*opensAt)
 	}
 	return content
 }

@@ -24,6 +24,8 @@ type Options struct {
 	IsTLSDisabled bool
 	// RecipientRefusal is the answer to every RCPT command.
 	RecipientRefusal error
+	// BeforeDataReply runs after a mail is stored and before the sender is told so. It may block.
+	BeforeDataReply func(Submission)
 }
 
 // Server is a pair of running mail servers.
@@ -40,6 +42,7 @@ type Server struct {
 // Start runs both servers until t ends.
 func Start(t testing.TB, options Options) *Server {
 	t.Helper()
+	tlsConfig, rootCAs := LoadCertificate()
 	server := &Server{
 		Settings: config.Mail{
 			FromAddress:  "hello@needlebook.test",
@@ -49,19 +52,23 @@ func Start(t testing.TB, options Options) *Server {
 			IMAPUsername: username,
 			IMAPPassword: password,
 		},
-		RootCAs:     x509.NewCertPool(),
+		RootCAs:     rootCAs,
 		Submissions: make(chan Submission, 100),
 		t:           t,
 	}
-	// httptest has a ready certificate for 127.0.0.1.
-	certificateSource := httptest.NewTLSServer(nil)
-	certificateSource.Close()
-	server.RootCAs.AddCert(certificateSource.Certificate())
-	tlsConfig := &tls.Config{Certificates: certificateSource.TLS.Certificates}
 
 	server.startSMTP(tlsConfig, options)
 	server.startIMAP(tlsConfig)
 	return server
+}
+
+// LoadCertificate returns the certificate of httptest for 127.0.0.1, and the roots that verify it.
+func LoadCertificate() (*tls.Config, *x509.CertPool) {
+	certificateSource := httptest.NewTLSServer(nil)
+	certificateSource.Close()
+	rootCAs := x509.NewCertPool()
+	rootCAs.AddCert(certificateSource.Certificate())
+	return &tls.Config{Certificates: certificateSource.TLS.Certificates}, rootCAs
 }
 
 // ListenOnLoopback returns a listener on a free port, which closes when t ends.

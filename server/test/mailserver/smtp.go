@@ -69,6 +69,9 @@ func (s *smtpSession) Data(reader io.Reader) error {
 	}
 	s.current.Content = content
 	s.submissions <- s.current
+	if s.options.BeforeDataReply != nil {
+		s.options.BeforeDataReply(s.current)
+	}
 	return nil
 }
 

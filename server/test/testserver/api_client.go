@@ -40,13 +40,13 @@ func (s *Server) NewAnonymousClient() *APIClient { return &APIClient{Server: s} 
 // Get sends a GET request.
 func (c *APIClient) Get(path string) Response {
 	c.Server.t.Helper()
-	return c.send(http.MethodGet, path, "", nil)
+	return c.callOperation(http.MethodGet, path, "", nil)
 }
 
 // Delete sends a DELETE request.
 func (c *APIClient) Delete(path string) Response {
 	c.Server.t.Helper()
-	return c.send(http.MethodDelete, path, "", nil)
+	return c.callOperation(http.MethodDelete, path, "", nil)
 }
 
 // Post sends body, which may be nil, as JSON.
@@ -71,27 +71,34 @@ func (c *APIClient) Patch(path string, body any) Response {
 func (c *APIClient) UploadFile(path string, content []byte) Response {
 	c.Server.t.Helper()
 	contentType, body := encodeMultipart(c.Server.t, nil, []File{{FieldName: "file", Content: content}})
-	return c.send(http.MethodPost, path, contentType, body)
+	return c.callOperation(http.MethodPost, path, contentType, body)
 }
 
 // SendJSON sends body, which may be nil, with any method.
 func (c *APIClient) SendJSON(method, path string, body any) Response {
 	c.Server.t.Helper()
 	if body == nil {
-		return c.send(method, path, "", nil)
+		return c.callOperation(method, path, "", nil)
 	}
 	encodedBody, err := json.Marshal(body)
 	require.NoError(c.Server.t, err)
-	return c.send(method, path, "application/json", encodedBody)
+	return c.callOperation(method, path, "application/json", encodedBody)
 }
 
-func (c *APIClient) send(method, path, contentType string, body []byte) Response {
-	t := c.Server.t
-	t.Helper()
+// NewRequest builds an authorised request for the operation at path.
+func (c *APIClient) NewRequest(method, path, contentType string, body []byte) *http.Request {
+	c.Server.t.Helper()
 	request := c.Server.NewRequest(method, api.BasePath+path, contentType, body)
 	if c.GetAccessToken != nil {
 		request.Header.Set("Authorization", "Bearer "+c.GetAccessToken())
 	}
+	return request
+}
+
+func (c *APIClient) callOperation(method, path, contentType string, body []byte) Response {
+	t := c.Server.t
+	t.Helper()
+	request := c.NewRequest(method, path, contentType, body)
 	response := c.Server.SendRequest(request)
 
 	router, err := loadContractRouter()

@@ -61,6 +61,13 @@ func (s *Server) CreateArtistWith(options ArtistOptions) *Artist {
 	return &Artist{APIClient: client, ID: profile.ID, UserID: user.ID, Handle: handle, Email: user.Email}
 }
 
+// WithServer returns a copy of a that calls server, which shares its database.
+func (a *Artist) WithServer(server *Server) *Artist {
+	copied := *a
+	copied.APIClient = &APIClient{Server: server, GetAccessToken: a.GetAccessToken}
+	return &copied
+}
+
 func (s *Server) newSignedInClient(userID uuid.UUID) *APIClient {
 	s.t.Helper()
 	session := model.Session{ID: database.NewID(), UserID: userID, RotatedAt: StartTime, ExpiresAt: StartTime.AddDate(100, 0, 0)}

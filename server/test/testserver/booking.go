@@ -2,6 +2,7 @@ package testserver
 
 import (
 	"cmp"
+	"net/url"
 	"time"
 
 	"github.com/google/uuid"
@@ -55,6 +56,23 @@ func (a *Artist) BuildSubmission(options RequestOptions) booking.Submission {
 		}
 	}
 	return submission
+}
+
+// BuildFormFields returns BuildSubmission as the fields of the public booking form.
+func (a *Artist) BuildFormFields(options RequestOptions) url.Values {
+	a.Server.t.Helper()
+	submission := a.BuildSubmission(options)
+	fields := url.Values{
+		"submissionId":     {submission.ID.String()},
+		"name":             {submission.Name},
+		"preferredChannel": {submission.PreferredChannel},
+		"email":            {submission.Email},
+		"whatsappNumber":   {submission.WhatsappNumber},
+	}
+	for questionID, answer := range submission.Answers {
+		fields[form.BuildFieldName(questionID)] = answer.Values
+	}
+	return fields
 }
 
 // Submit hands submission to the booking service, as the public form does after decoding it.

@@ -3,11 +3,8 @@ package testserver
 import (
 	"net/http"
 	"net/url"
-	"strings"
 
-	"github.com/PuerkitoBio/goquery"
 	"github.com/google/uuid"
-	"github.com/stretchr/testify/require"
 
 	"needlebook/server/internal/contract"
 )
@@ -26,8 +23,7 @@ func (a *Artist) EnableConsent(text string) contract.ConsentForm {
 func (s *Server) FillConsentForm(requestID uuid.UUID) (path string, fields url.Values) {
 	s.t.Helper()
 	path = "/bookings/" + s.LoadRequestRow(requestID).PageToken + "/consent"
-	document, err := goquery.NewDocumentFromReader(strings.NewReader(s.GetPage(path).RequireStatus(http.StatusOK).Body))
-	require.NoError(s.t, err)
+	document := s.GetPage(path).RequireStatus(http.StatusOK).ParseHTML()
 
 	fields = url.Values{
 		"appointmentId": {document.Find("[name=appointmentId]").AttrOr("value", "")},

@@ -3,6 +3,7 @@ package testserver
 import (
 	"bytes"
 	"encoding/json"
+	"errors"
 	"io"
 	"mime/multipart"
 	"net/http"
@@ -10,6 +11,7 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/PuerkitoBio/goquery"
 	"github.com/stretchr/testify/require"
 
 	"needlebook/server/internal/contract"
@@ -48,6 +50,14 @@ func (r Response) DecodeProblem() contract.Problem {
 	return problem
 }
 
+// ParseHTML returns the body as a document.
+func (r Response) ParseHTML() *goquery.Document {
+	r.t.Helper()
+	document, err := goquery.NewDocumentFromReader(strings.NewReader(r.Body))
+	require.NoError(r.t, err)
+	return document
+}
+
 // RequireStatus fails the test unless the response has the expected status.
 func (r Response) RequireStatus(expected int) Response {
 	r.t.Helper()
@@ -70,14 +80,20 @@ func (s *Server) PostForm(target string, fields url.Values) Response {
 // PostMultipart posts fields and files to target.
 func (s *Server) PostMultipart(target string, fields url.Values, files ...File) Response {
 	s.t.Helper()
+	return s.SendRequest(s.NewMultipartRequest(target, fields, files...))
+}
+
+// NewMultipartRequest builds the request that PostMultipart sends.
+func (s *Server) NewMultipartRequest(target string, fields url.Values, files ...File) *http.Request {
+	s.t.Helper()
 	contentType, body := encodeMultipart(s.t, fields, files)
-	return s.SendRequest(s.NewRequest(http.MethodPost, target, contentType, body))
+	return s.NewRequest(http.MethodPost, target, contentType, body)
 }
 
 // NewRequest builds a request to this server, for a test that sets its own headers.
 func (s *Server) NewRequest(method, target, contentType string, body []byte) *http.Request {
 	s.t.Helper()
-	requestURL := s.httpServer.URL + strings.TrimPrefix(target, s.URL)
+	requestURL := s.baseURL + strings.TrimPrefix(target, s.URL)
 	request, err := http.NewRequestWithContext(s.t.Context(), method, requestURL, bytes.NewReader(body))
 	require.NoError(s.t, err)
 	if contentType != "" {
@@ -89,12 +105,19 @@ func (s *Server) NewRequest(method, target, contentType string, body []byte) *ht
 // SendRequest sends request and reads its response.
 func (s *Server) SendRequest(request *http.Request) Response {
 	s.t.Helper()
-	response, err := s.httpServer.Client().Transport.RoundTrip(request)
+	response, err := s.TrySendRequest(request)
 	require.NoError(s.t, err)
+	return response
+}
+
+// TrySendRequest is SendRequest for another goroutine, or for a connection that may fail.
+func (s *Server) TrySendRequest(request *http.Request) (Response, error) {
+	response, err := s.transport.RoundTrip(request)
+	if err != nil {
+		return Response{}, err
+	}
 	body, err := io.ReadAll(response.Body)
-	require.NoError(s.t, err)
-	require.NoError(s.t, response.Body.Close())
-	return Response{Status: response.StatusCode, Header: response.Header, Body: string(body), t: s.t}
+	return Response{Status: response.StatusCode, Header: response.Header, Body: string(body), t: s.t}, errors.Join(err, response.Body.Close())
 }
 
 func encodeMultipart(t testing.TB, fields url.Values, files []File) (contentType string, body []byte) {

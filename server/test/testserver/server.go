@@ -4,6 +4,7 @@ package testserver
 
 import (
 	"maps"
+	"net/http"
 	"net/http/httptest"
 	"sync"
 	"testing"
@@ -33,8 +34,10 @@ type Server struct {
 	// Channel receives both email and WhatsApp.
 	Channel *fakechannel.FakeChannel
 
-	t          testing.TB
-	httpServer *httptest.Server
+	t testing.TB
+	// baseURL receives the requests of the test.
+	baseURL   string
+	transport *http.Transport
 }
 
 // Start runs a server until t ends. Its workers run, but its jobs run only on SetClock and RunJobs.
@@ -48,14 +51,32 @@ func Start(t testing.TB) *Server {
 func StartWithEnvironment(t testing.TB, overrides map[string]string) *Server {
 	t.Helper()
 	httpServer := httptest.NewUnstartedServer(nil)
+	baseURL := "http://" + httpServer.Listener.Addr().String()
+	server := NewUnstarted(t, BuildEnvironment(t, baseURL, overrides)).WithBaseURL(baseURL)
+
+	var workers sync.WaitGroup
+	workers.Go(func() { server.RunWorkers(t.Context()) })
+	httpServer.Config.Handler = server.Router
+	httpServer.Start()
+	t.Cleanup(func() {
+		workers.Wait()
+		httpServer.Close()
+	})
+	return server
+}
+
+// BuildEnvironment returns the settings of a server at publicURL. It creates a database unless
+// overrides names one.
+func BuildEnvironment(t testing.TB, publicURL string, overrides map[string]string) map[string]string {
+	t.Helper()
 	environment := map[string]string{
 		"DATABASE_MAX_CONNECTIONS": "4",
-		"PUBLIC_URL":               "http://" + httpServer.Listener.Addr().String(),
+		"PUBLIC_URL":               publicURL,
 		"MEDIA_DIR":                t.TempDir(),
 		"SECRET_KEY":               "test-secret-key-with-more-than-32-characters",
 		"MAIL_FROM_ADDRESS":        "hello@needlebook.test",
 		"MAIL_REPLY_ADDRESS":       "reply@needlebook.test",
-		"WHATSAPP_API_URL":         "http://" + httpServer.Listener.Addr().String(),
+		"WHATSAPP_API_URL":         publicURL,
 		"WHATSAPP_PHONE_NUMBER_ID": "1234567890",
 		"WHATSAPP_APP_SECRET":      "test-app-secret",
 		"WHATSAPP_VERIFY_TOKEN":    "test-verify-token",
@@ -64,16 +85,22 @@ func StartWithEnvironment(t testing.TB, overrides map[string]string) *Server {
 	if environment["DATABASE_URL"] == "" {
 		environment["DATABASE_URL"] = testdatabase.Create(t)
 	}
+	return environment
+}
+
+// NewUnstarted wires a server that runs no worker and does not listen. With WithBaseURL, its
+// factories and clients drive a replica in another process.
+func NewUnstarted(t testing.TB, environment map[string]string) *Server {
+	t.Helper()
 	settings, err := config.Parse(environment)
 	require.NoError(t, err)
-
 	server := &Server{
-		URL:        settings.PublicURL,
-		Settings:   settings,
-		Clock:      fakeclock.New(StartTime),
-		Channel:    &fakechannel.FakeChannel{},
-		t:          t,
-		httpServer: httpServer,
+		URL:       settings.PublicURL,
+		Settings:  settings,
+		Clock:     fakeclock.New(StartTime),
+		Channel:   &fakechannel.FakeChannel{},
+		t:         t,
+		transport: &http.Transport{},
 	}
 	server.App, err = app.New(t.Context(), settings, app.Dependencies{
 		Clock: server.Clock,
@@ -84,17 +111,25 @@ func StartWithEnvironment(t testing.TB, overrides map[string]string) *Server {
 		BcryptCost: bcrypt.MinCost,
 	})
 	require.NoError(t, err)
-
-	var workers sync.WaitGroup
-	workers.Go(func() { server.RunWorkers(t.Context()) })
-	httpServer.Config.Handler = server.Router
-	httpServer.Start()
 	t.Cleanup(func() {
-		workers.Wait()
-		httpServer.Close()
+		server.transport.CloseIdleConnections()
 		require.NoError(t, server.Close())
 	})
 	return server
+}
+
+// WithBaseURL returns a copy of s that sends its requests to baseURL.
+func (s *Server) WithBaseURL(baseURL string) *Server {
+	copied := *s
+	copied.baseURL = baseURL
+	return &copied
+}
+
+// WithTest returns a copy of s that reports its failures to the subtest t.
+func (s *Server) WithTest(t testing.TB) *Server {
+	copied := *s
+	copied.t = t
+	return &copied
 }
 
 // RunJobs runs every job once. When it returns, every due delivery has been attempted.

@@ -3,7 +3,6 @@ package testserver
 import (
 	"encoding/json"
 	"strings"
-	"sync"
 	"testing"
 	"time"
 
@@ -15,8 +14,6 @@ import (
 )
 
 const socketReadTimeout = 30 * time.Second
-
-var loadContractSpec = sync.OnceValues(contract.GetSpec)
 
 // SocketEvent holds the fields of every frame that the server sends.
 type SocketEvent struct {
@@ -37,7 +34,7 @@ type Socket struct {
 // DialSocket opens a socket that has not authenticated. It is closed when the test ends.
 func (s *Server) DialSocket() *Socket {
 	s.t.Helper()
-	socketURL := "ws" + strings.TrimPrefix(s.httpServer.URL, "http") + "/ws"
+	socketURL := "ws" + strings.TrimPrefix(s.baseURL, "http") + "/ws"
 	conn, response, err := new(websocket.Dialer).DialContext(s.t.Context(), socketURL, nil)
 	require.NoError(s.t, err)
 	require.NoError(s.t, response.Body.Close())
@@ -61,7 +58,7 @@ func (s *Socket) ReadEvent() SocketEvent {
 	frame, err := s.readFrame()
 	require.NoError(s.t, err)
 
-	spec, err := loadContractSpec()
+	spec, err := contract.LoadSpec()
 	require.NoError(s.t, err)
 	var document any
 	require.NoError(s.t, json.Unmarshal(frame, &document))

@@ -57,29 +57,29 @@ func Create(t testing.TB, artist *testserver.Artist, options testserver.RequestO
 }
 
 // QueueText posts body as the artist, without waiting for its first attempt.
-func (h *Thread) QueueText(body string) contract.Message {
-	h.t.Helper()
-	return h.Artist.SendMessage(h.RequestID, body)
+func (thread *Thread) QueueText(body string) contract.Message {
+	thread.t.Helper()
+	return thread.Artist.SendMessage(thread.RequestID, body)
 }
 
 // SendText posts body as the artist and waits for its first attempt.
-func (h *Thread) SendText(body string) {
-	h.t.Helper()
-	h.QueueText(body)
-	h.RunJobs()
+func (thread *Thread) SendText(body string) {
+	thread.t.Helper()
+	thread.QueueText(body)
+	thread.RunJobs()
 }
 
 // GetLastMessage returns the newest message as the app sees it.
-func (h *Thread) GetLastMessage() contract.Message {
-	h.t.Helper()
-	return h.Artist.ListMessages(h.RequestID)[0]
+func (thread *Thread) GetLastMessage() contract.Message {
+	thread.t.Helper()
+	return thread.Artist.ListMessages(thread.RequestID)[0]
 }
 
 // ListReplyBodies returns the text of the inbound messages, oldest first.
-func (h *Thread) ListReplyBodies() []string {
-	h.t.Helper()
+func (thread *Thread) ListReplyBodies() []string {
+	thread.t.Helper()
 	var bodies []string
-	for _, message := range slices.Backward(h.Artist.ListMessages(h.RequestID)) {
+	for _, message := range slices.Backward(thread.Artist.ListMessages(thread.RequestID)) {
 		if message.Direction == contract.MessageDirectionIn {
 			bodies = append(bodies, message.Body)
 		}
@@ -88,15 +88,15 @@ func (h *Thread) ListReplyBodies() []string {
 }
 
 // GetLastAccepted returns the newest envelope that the channel accepted, of any thread.
-func (h *Thread) GetLastAccepted() fakechannel.Accepted {
-	h.t.Helper()
-	accepted := h.Channel.ListAccepted()
-	require.NotEmpty(h.t, accepted)
+func (thread *Thread) GetLastAccepted() fakechannel.Accepted {
+	thread.t.Helper()
+	accepted := thread.Channel.ListAccepted()
+	require.NotEmpty(thread.t, accepted)
 	return accepted[len(accepted)-1]
 }
 
 // IsOptedOut returns the opt-out of the client as the app sees it.
-func (h *Thread) IsOptedOut() bool {
-	h.t.Helper()
-	return h.Artist.GetRequest(h.RequestID).Client.OptedOut
+func (thread *Thread) IsOptedOut() bool {
+	thread.t.Helper()
+	return thread.Artist.GetRequest(thread.RequestID).Client.OptedOut
 }

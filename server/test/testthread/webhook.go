@@ -15,50 +15,50 @@ import (
 )
 
 // PostWhatsappText posts a webhook with a text from WaID.
-func (h *Thread) PostWhatsappText(body string) {
-	h.t.Helper()
-	h.PostWhatsappMessage(body, nil)
+func (thread *Thread) PostWhatsappText(body string) {
+	thread.t.Helper()
+	thread.PostWhatsappMessage(body, nil)
 }
 
 // PostWhatsappMessage is PostWhatsappText with fields of the message overridden.
-func (h *Thread) PostWhatsappMessage(body string, overrides testserver.JSON) {
-	h.t.Helper()
+func (thread *Thread) PostWhatsappMessage(body string, overrides testserver.JSON) {
+	thread.t.Helper()
 	message := testserver.JSON{
 		"id":        "wamid." + token.Generate(),
 		"from":      WaID,
-		"timestamp": strconv.FormatInt(h.Clock.Now().Unix(), 10),
+		"timestamp": strconv.FormatInt(thread.Clock.Now().Unix(), 10),
 		"type":      "text",
 		"text":      testserver.JSON{"body": body},
 	}
 	maps.Copy(message, overrides)
-	h.PostWebhook("messages", message)
+	thread.PostWebhook("messages", message)
 }
 
 // PostWhatsappStatus posts a webhook with a status other than failed.
-func (h *Thread) PostWhatsappStatus(providerID, status string) {
-	h.t.Helper()
-	h.PostWebhook("statuses", testserver.JSON{"id": providerID, "status": status})
+func (thread *Thread) PostWhatsappStatus(providerID, status string) {
+	thread.t.Helper()
+	thread.PostWebhook("statuses", testserver.JSON{"id": providerID, "status": status})
 }
 
 // PostWhatsappFailure posts a webhook with a failed status.
-func (h *Thread) PostWhatsappFailure(providerID string, errorCode int) {
-	h.t.Helper()
-	h.PostWebhook("statuses", testserver.JSON{"id": providerID, "status": "failed", "errors": []testserver.JSON{{"code": errorCode}}})
+func (thread *Thread) PostWhatsappFailure(providerID string, errorCode int) {
+	thread.t.Helper()
+	thread.PostWebhook("statuses", testserver.JSON{"id": providerID, "status": "failed", "errors": []testserver.JSON{{"code": errorCode}}})
 }
 
 // PostWebhook posts a signed webhook whose list listName, "messages" or "statuses", holds update.
-func (h *Thread) PostWebhook(listName string, update testserver.JSON) {
-	h.t.Helper()
+func (thread *Thread) PostWebhook(listName string, update testserver.JSON) {
+	thread.t.Helper()
 	value := testserver.JSON{
-		"metadata": testserver.JSON{"phone_number_id": h.Settings.Whatsapp.PhoneNumberID},
+		"metadata": testserver.JSON{"phone_number_id": thread.Settings.Whatsapp.PhoneNumberID},
 		listName:   []testserver.JSON{update},
 	}
 	payload, err := json.Marshal(testserver.JSON{
 		"object": "whatsapp_business_account",
 		"entry":  []testserver.JSON{{"changes": []testserver.JSON{{"field": "messages", "value": value}}}},
 	})
-	require.NoError(h.t, err)
-	request := h.NewRequest(http.MethodPost, api.WhatsappWebhookPath, "application/json", payload)
-	request.Header.Set(whatsapp.SignatureHeader, whatsapp.SignPayload(h.Settings.Whatsapp.AppSecret, payload))
-	h.SendRequest(request).RequireStatus(http.StatusOK)
+	require.NoError(thread.t, err)
+	request := thread.NewRequest(http.MethodPost, api.WhatsappWebhookPath, "application/json", payload)
+	request.Header.Set(whatsapp.SignatureHeader, whatsapp.SignPayload(thread.Settings.Whatsapp.AppSecret, payload))
+	thread.SendRequest(request).RequireStatus(http.StatusOK)
 }

@@ -25,13 +25,15 @@ const (
 	// maxConnections stays within what mail providers allow one account.
 	maxConnections        = 10
 	connectionWaitTimeout = 20 * time.Second
-	sendTimeout           = 30 * time.Second
+	defaultSendTimeout    = 30 * time.Second
 )
 
 // Channel implements delivery.MessageChannel over SMTP. It sends nothing without TLS.
 type Channel struct {
 	// RootCAs verifies the server. With nil, the roots of the system are used.
 	RootCAs *x509.CertPool
+	// SendTimeout bounds one SMTP session.
+	SendTimeout time.Duration
 
 	settings    config.Mail
 	connections *semaphore.Weighted
@@ -39,7 +41,7 @@ type Channel struct {
 
 // NewChannel returns a channel that connects for each mail.
 func NewChannel(settings config.Mail) *Channel {
-	return &Channel{settings: settings, connections: semaphore.NewWeighted(maxConnections)}
+	return &Channel{SendTimeout: defaultSendTimeout, settings: settings, connections: semaphore.NewWeighted(maxConnections)}
 }
 
 // Send returns the Message-ID once the SMTP server has accepted envelope.
@@ -70,7 +72,7 @@ func (c *Channel) getDomain() string {
 }
 
 func (c *Channel) submitMessage(ctx context.Context, recipient string, content io.Reader) error {
-	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
+	ctx, cancel := context.WithTimeout(ctx, c.SendTimeout)
 	defer cancel()
 	client, err := c.connectClient(ctx)
 	if err != nil {

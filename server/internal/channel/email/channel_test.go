@@ -15,6 +15,7 @@ import (
 
 	"needlebook/server/internal/channel/email"
 	"needlebook/server/internal/delivery"
+	"needlebook/server/internal/model"
 	"needlebook/server/test/mailserver"
 )
 
@@ -137,7 +138,7 @@ func TestSend_EmbedsImage(t *testing.T) {
 func TestSend_AddsCalendarPartWithMethod(t *testing.T) {
 	t.Parallel()
 	envelope := newEnvelope()
-	envelope.Calendar = &delivery.CalendarPart{Method: "CANCEL", Content: "BEGIN:VCALENDAR\r\nMETHOD:CANCEL\r\nEND:VCALENDAR\r\n"}
+	envelope.Calendar = &model.MessageCalendar{Method: "CANCEL", Content: "BEGIN:VCALENDAR\r\nMETHOD:CANCEL\r\nEND:VCALENDAR\r\n"}
 
 	part := sendEnvelope(t, envelope).Root.DepthMatchFirst(func(part *enmime.Part) bool { return part.ContentType == "text/calendar" })
 

@@ -4,6 +4,13 @@ import (
 	"fmt"
 
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+)
+
+// The row locks. ForNoKeyUpdate does not block inserts that reference the row.
+var (
+	ForUpdate      = clause.Locking{Strength: clause.LockingStrengthUpdate}
+	ForNoKeyUpdate = clause.Locking{Strength: "NO KEY UPDATE"}
 )
 
 // LockKey takes an advisory lock on key until tx ends, for work that has no row to lock yet.
