@@ -7,7 +7,7 @@ import {
   useMemo,
   useRef,
 } from 'react';
-import { FlatList, type ScrollViewProps, StyleSheet } from 'react-native';
+import { FlatList, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import type { Schema } from '../../../domain/schema';
 import { groupSlotsByDay, type SlotDay } from '../../../domain/slotDays';
 import { addDays, MINUTES_PER_DAY } from '../../../domain/WallClock';
@@ -100,7 +100,9 @@ export function SlotDayList({
         slots ? (
           <NoSlotsState durationMin={durationMin} />
         ) : (
-          <QueryFallback query={slotsQuery} shape="fields" />
+          <View style={styles.fullWidth}>
+            <QueryFallback query={slotsQuery} shape="fields" />
+          </View>
         )
       }
       contentContainerStyle={styles.content}
@@ -110,5 +112,6 @@ export function SlotDayList({
 
 const styles = StyleSheet.create({
   content: { gap: 10 },
+  fullWidth: { marginHorizontal: -spacing.gutter },
   fields: { gap: spacing.md },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import {
   getPresetText,
   type RequestContent,
@@ -28,24 +28,33 @@ export function FactGrid({ request }: { request: RequestContent }) {
     return null;
   }
 
+  const shortFacts = facts.filter(
+    ([, value]) => value.length <= MAX_CELL_LENGTH,
+  );
+  const longFacts = facts.filter(fact => !shortFacts.includes(fact));
+  const renderFact = (
+    [name, value]: (typeof facts)[number],
+    style: ViewStyle,
+  ) => (
+    <View key={name} accessible style={style}>
+      <AppText variant="secondary">{t(`requests.facts.${name}`)}</AppText>
+      <AppText variant="bodyStrong">{value}</AppText>
+    </View>
+  );
+
   return (
     <Card style={styles.grid}>
-      {facts.map(([name, value]) => (
-        <View
-          key={name}
-          accessible
-          style={value.length > MAX_CELL_LENGTH ? styles.line : styles.cell}
-        >
-          <AppText variant="secondary">{t(`requests.facts.${name}`)}</AppText>
-          <AppText variant="bodyStrong">{value}</AppText>
-        </View>
-      ))}
+      {shortFacts.map((fact, index) =>
+        renderFact(fact, index % 3 === 0 ? styles.firstCell : styles.cell),
+      )}
+      {longFacts.map(fact => renderFact(fact, styles.line))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  cell: { width: '33.3%', paddingRight: spacing.xs },
+  firstCell: { width: '38%', paddingRight: spacing.sm },
+  cell: { width: '30.5%', paddingRight: spacing.xs },
   line: { width: '100%' },
 });

@@ -4,14 +4,13 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { Schema } from '../../../domain/schema';
 import { t } from '../../i18n';
 import { formatBudget, formatSize } from '../../i18n/requestText';
-import { spacing } from '../../theme';
-import { AgeText } from '../common/AgeText';
+import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
+import { RowHeading } from '../common/RowHeading';
 import { Thumbnail } from '../common/Thumbnail';
-import { UnreadDot } from '../common/UnreadDot';
 import { StatusBadge } from './StatusBadge';
 
 interface Props extends Pick<ViewProps, 'role' | 'aria-checked'> {
@@ -41,24 +40,28 @@ export function RequestCard({
 }: Props) {
   return (
     <Card {...cardProps} style={styles.card}>
-      <Thumbnail
-        url={request.thumbnailUrl}
-        name={request.clientName}
-        size={80}
-      />
+      <View>
+        <Thumbnail
+          url={request.thumbnailUrl}
+          name={request.clientName}
+          size={80}
+        />
+        {request.isShortlisted && (
+          <View
+            role="img"
+            aria-label={t('requests.shortlisted')}
+            style={styles.star}
+          >
+            <Icon glyph={Star} color="textOnGold" size={14} />
+          </View>
+        )}
+      </View>
       <View style={styles.text}>
-        <View style={styles.titleLine}>
-          <AppText variant="barTitle" numberOfLines={1} style={styles.name}>
-            {request.clientName}
-          </AppText>
-          {request.isShortlisted && (
-            <View role="img" aria-label={t('requests.shortlisted')}>
-              <Icon glyph={Star} color="gold" size={15} />
-            </View>
-          )}
-          <AgeText instant={request.submittedAt} style={styles.age} />
-          {request.hasUnreadMessages && <UnreadDot />}
-        </View>
+        <RowHeading
+          title={request.clientName}
+          timestamp={request.submittedAt}
+          isUnread={request.hasUnreadMessages}
+        />
         {request.idea ? (
           <AppText variant="secondary" numberOfLines={1}>
             {request.idea}
@@ -84,9 +87,14 @@ const styles = StyleSheet.create({
     padding: 10,
   },
   text: { flex: 1, gap: 3 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  name: { flexShrink: 1 },
-  age: { flexShrink: 0, marginLeft: 'auto' },
+  star: {
+    position: 'absolute',
+    top: -spacing.xs,
+    left: -spacing.xs,
+    padding: 5,
+    borderRadius: radii.round,
+    backgroundColor: colors.gold,
+  },
   badges: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -62,7 +62,7 @@ export function RequestDetailHeader({ request }: Props) {
     ? t(`common.channel.${client.preferredChannel}`)
     : t('requests.detail.noContact');
   const sourceText = t(`requests.detail.source.${request.source}`, {
-    time: clock.formatDate(request.submittedAt),
+    time: clock.formatPattern(request.submittedAt, 'D MMM'),
   });
 
   return (

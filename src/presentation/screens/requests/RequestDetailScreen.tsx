@@ -49,9 +49,9 @@ export function RequestDetailScreen({ route }: RouteProps<'RequestDetail'>) {
           <ScrollContent refreshControl={refreshControl}>
             <StageBar request={request} />
             {request.openOffer && <OpenOfferCard offer={request.openOffer} />}
+            <AppointmentSection request={request} />
             <PhotoMosaic photos={listRequestPhotos(request)} />
             <RequestAnswers request={request} />
-            <AppointmentSection request={request} />
             <BillingSection request={request} />
             <HealedPhotoSection request={request} />
             <ClientSection client={request.client} />

@@ -56,14 +56,12 @@ function ReviewQueue({ requests }: { requests: Schema<'RequestSummary'>[] }) {
             onUndo={queue.undoMark}
             onSkip={current && (() => queue.skipRequest(current.id))}
           />
-          {current ? (
+          {current && (
             <DecisionButtons
               onDecide={decision =>
                 addTriageMark({ requestId: current.id, decision })
               }
             />
-          ) : (
-            <Button {...exitAction} />
           )}
         </>
       }
@@ -83,6 +81,8 @@ function ReviewQueue({ requests }: { requests: Schema<'RequestSummary'>[] }) {
           }
           message={queue.hasMarks ? t('triage.review.endMessage') : undefined}
         >
+          {/* Not in the footer, where a surplus tap on a decision would press it. */}
+          <Button {...exitAction} />
           {queue.skippedCount > 0 && (
             <Button
               label={t('triage.review.showSkipped', {
