@@ -32,11 +32,12 @@ function launchFromLink(): void {
 }
 
 function openLinkInRunningApp(): void {
-  const listener = jest.mocked(Linking.addEventListener).mock.lastCall?.[1];
-  listener?.({ url: LINK_URL });
+  const { calls } = jest.mocked(Linking.addEventListener).mock;
+  calls.forEach(([, listener]) => listener({ url: LINK_URL }));
 }
 
 beforeEach(() => {
+  jest.mocked(Linking.addEventListener).mockClear();
   stubNewRequest(app, 'Maya Okafor');
   app.server.stub('post', VERIFY_PATH, LINK_SESSION);
 });

@@ -7,7 +7,7 @@ import {
 } from '../../queries/auth';
 import { useSessionStore } from '../../store/sessionStore';
 
-/** Signs in by code. For a signed-in artist it replaces the current password, and `PasswordScreen` closes it. */
+/** Signs in by code. `PasswordScreen` also opens and closes it, for a forgotten current password. */
 export function MagicLinkCodeScreen({ route }: RouteProps<'MagicLinkCode'>) {
   const { email } = route.params;
   const isSignedIn = useSessionStore(state => state.status === 'signedIn');

@@ -12,6 +12,7 @@ import { t } from '../../i18n';
 import type { RouteProps } from '../../navigation/routes';
 import { useAccountQuery, useSetPasswordMutation } from '../../queries/account';
 import { useRequestMagicLinkMutation } from '../../queries/auth';
+import { spacing } from '../../theme';
 import {
   currentPasswordSchema,
   newPasswordSchema,
@@ -116,5 +117,5 @@ export function PasswordScreen({ navigation }: RouteProps<'Password'>) {
 }
 
 const styles = StyleSheet.create({
-  forgottenButton: { alignSelf: 'flex-start', marginBottom: -8 },
+  forgottenButton: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
 });

@@ -61,9 +61,9 @@ export const auth = {
     confirmMessage:
       'You’re already signed in. If the link is for another account, you’ll switch to it and lose any unsent drafts.',
     expiredTitle: 'Link expired',
-    expiredMessage: 'Sign-in links work for 15 minutes. Ask for a new one.',
+    expiredMessage: 'Links work for 15 minutes. Ask for a new one if you still need to sign in.',
     usedTitle: 'Link already used',
-    usedMessage: 'Each sign-in link works once. Ask for a new one.',
+    usedMessage: 'Each link works once. Ask for a new one if you still need to sign in.',
     failedTitle: 'That link didn’t work',
     backToSignIn: 'Back to sign in',
     backToApp: 'Back to Needlebook',
@@ -76,7 +76,7 @@ export const auth = {
   },
   verification: {
     title: 'Verify your email',
-    reason: 'So that new requests can reach you',
+    reason: 'To get alerts about new requests',
     instruction: 'Type the code that we sent to',
     submit: 'Verify email',
     correct: 'Wrong address? Change it',
