@@ -1,0 +1,105 @@
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { App } from '../../../App';
+import { buildAccount } from '../../../test/factories/account';
+import {
+  buildAppointment,
+  buildRequest,
+  buildRequestSummary,
+} from '../../../test/factories/booking';
+import { buildNotificationPreferences } from '../../../test/factories/chat';
+import { setUpTestApp } from '../../../test/TestApp';
+
+const app = setUpTestApp();
+
+function launchApp(appointmentReminderMin = 60): void {
+  app.server.stub(
+    'get',
+    '/notification-preferences',
+    buildNotificationPreferences({ appointmentReminderMin }),
+  );
+  app.server.stub('get', '/requests', { items: [], nextCursor: null });
+  render(<App {...app.createDependencies()} />);
+}
+
+it('asks for permission and then registers the installation', async () => {
+  const { pushGateway } = app.services;
+  pushGateway.getPermission.mockResolvedValue('undetermined');
+
+  launchApp();
+
+  await waitFor(() => expect(pushGateway.registerToken).toHaveBeenCalled());
+  expect(pushGateway.requestPermission).toHaveBeenCalledTimes(1);
+});
+
+it('does not ask for permission before onboarding', async () => {
+  app.server.stub('get', '/account', buildAccount({ isOnboarded: false }));
+  app.services.pushGateway.getPermission.mockResolvedValue('undetermined');
+
+  launchApp();
+
+  await screen.findAllByText(/time zone/i);
+  expect(app.services.pushGateway.requestPermission).not.toHaveBeenCalled();
+});
+
+it('opens the request of the notification that launched the app', async () => {
+  app.server.stub('get', '/requests/{id}', buildRequest());
+  app.services.pushGateway.subscribeToTaps.mockImplementationOnce(listener => {
+    listener({ id: 'appointment-1', requestId: 'request-1' });
+    return jest.fn();
+  });
+
+  launchApp();
+
+  expect(await screen.findByText('Open chat')).toBeOnTheScreen();
+});
+
+it('refreshes the lists in a background fetch', async () => {
+  launchApp();
+  await screen.findByText(/No requests yet/);
+  app.server.stub('get', '/requests', {
+    items: [buildRequestSummary()],
+    nextCursor: null,
+  });
+
+  await app.services.pushGateway.subscribeToBackgroundFetch.mock.lastCall?.[0]();
+
+  expect(await screen.findByText('Maya Okafor')).toBeOnTheScreen();
+});
+
+describe('appointment reminders', () => {
+  beforeEach(() =>
+    app.server.stub('get', '/appointments', {
+      items: [
+        buildAppointment({ id: 'imminent', startAt: '2027-06-01T07:30:00Z' }),
+        buildAppointment({ id: 'completed', status: 'completed' }),
+        buildAppointment({ placement: 'Sternum' }),
+      ],
+    }),
+  );
+
+  it('schedules one ahead of each appointment that is still to come', async () => {
+    launchApp();
+
+    await waitFor(() =>
+      expect(app.services.pushGateway.scheduleReminders).toHaveBeenCalledWith([
+        {
+          id: 'appointment-1',
+          requestId: 'request-1',
+          title: 'Maya Okafor at 10:00',
+          body: 'Mon 7 Jun · Tattoo · Sternum',
+          dueAt: '2027-06-07T07:00:00.000Z',
+        },
+      ]),
+    );
+  });
+
+  it('schedules none when they are turned off', async () => {
+    launchApp(0);
+
+    await waitFor(() =>
+      expect(app.services.pushGateway.scheduleReminders).toHaveBeenCalledWith(
+        [],
+      ),
+    );
+  });
+});

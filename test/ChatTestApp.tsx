@@ -1,0 +1,47 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import type { Schema } from '../src/domain/schema';
+import { useRealtimeSync } from '../src/presentation/hooks/useRealtimeSync';
+import type { RouteProps } from '../src/presentation/navigation/routes';
+import { ChatScreen } from '../src/presentation/screens/chat/ChatScreen';
+import { buildRequest } from './factories/booking';
+import { buildMessage } from './factories/chat';
+import { setUpTestApp } from './TestApp';
+
+function LiveChatScreen(props: RouteProps<'Chat'>) {
+  useRealtimeSync();
+  return <ChatScreen {...props} />;
+}
+
+/** Returns the test surroundings, and a function that opens a loaded chat with a live socket in them. */
+export function setUpChatTestApp() {
+  const app = setUpTestApp();
+
+  function stubMessages(items: Schema<'Message'>[]): void {
+    app.server.stub('get', '/requests/{id}/messages', {
+      items,
+      nextCursor: null,
+    });
+  }
+
+  async function openChat(request = buildRequest()) {
+    app.server.stub('get', '/requests/{id}', request);
+    app.renderScreen('Chat', LiveChatScreen, { requestId: request.id });
+    await screen.findByText(/^(Today|No messages yet)$/);
+  }
+
+  beforeEach(() => {
+    stubMessages([buildMessage()]);
+    app.server.stub('get', '/slots', { items: [] });
+    app.server.stub('post', '/requests/{id}/read-receipts', undefined);
+  });
+
+  return { app, openChat, stubMessages };
+}
+
+export function typeMessage(text: string): void {
+  fireEvent.changeText(screen.getByLabelText('Message'), text);
+}
+
+export async function pressEnabledButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
