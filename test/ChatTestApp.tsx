@@ -26,7 +26,7 @@ export function setUpChatTestApp() {
   async function openChat(request = buildRequest()) {
     app.server.stub('get', '/requests/{id}', request);
     app.renderScreen('Chat', LiveChatScreen, { requestId: request.id });
-    await screen.findByText(/^(Today|No messages yet)$/);
+    await screen.findAllByText(/^Today$| · Sent$/);
   }
 
   beforeEach(() => {
