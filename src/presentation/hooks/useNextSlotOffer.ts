@@ -35,6 +35,11 @@ export function useNextSlotOffer(
   });
   const slot = slots?.find(({ isInOpenOffer }) => !isInOpenOffer) ?? slots?.[0];
 
+  // An offer whose response was lost has used up its ID.
+  if (request.openOffer?.id === offerId) {
+    setOfferId(generateId());
+  }
+
   function describeSlot(): string {
     const duration = formatDuration(durationMin);
     if (slot) {

@@ -1,5 +1,4 @@
 import {
-  type InfiniteData,
   infiniteQueryOptions,
   useInfiniteQuery,
   useMutation,
@@ -9,6 +8,7 @@ import { useEffect } from 'react';
 import type { ApiClient } from '../../data/api/ApiClient';
 import type { Schema } from '../../domain/schema';
 import { useApi } from '../providers/dependencies';
+import { updateCachedPages } from './pageCache';
 import { cursorPagination } from './pagination';
 import { queryKeys } from './queryKeys';
 
@@ -31,16 +31,10 @@ export function useMessagesQuery(requestId: string) {
   const queryClient = useQueryClient();
   useEffect(
     () => () => {
-      queryClient.setQueryData<InfiniteData<unknown>>(
-        queryKeys.messages(requestId),
-        data =>
-          data && data.pages.length > 1
-            ? {
-                pages: data.pages.slice(0, 1),
-                pageParams: data.pageParams.slice(0, 1),
-              }
-            : undefined,
-      );
+      updateCachedPages(queryClient, queryKeys.messages(requestId), data => ({
+        pages: data.pages.slice(0, 1),
+        pageParams: data.pageParams.slice(0, 1),
+      }));
     },
     [queryClient, requestId],
   );

@@ -18,10 +18,16 @@ interface Props {
   /** The path of a string in the values of the surrounding form. */
   name: string;
   label: string;
+  /** The placeholders that get a chip. Defaults to all. */
+  placeholderNames?: readonly PlaceholderName[];
 }
 
 /** A message with chips that insert placeholders at the cursor, and its live preview. */
-export function TemplateField({ name, label }: Props) {
+export function TemplateField({
+  name,
+  label,
+  placeholderNames = PLACEHOLDER_NAMES,
+}: Props) {
   const [{ value }, , { setValue }] = useField<string>(name);
   const selectionRef = useRef<TextSelection>(undefined);
   // The selection is controlled only after an insertion. Always controlled, it jumps on Android.
@@ -52,7 +58,7 @@ export function TemplateField({ name, label }: Props) {
         }}
       />
       <ChipRow style={styles.chips}>
-        {PLACEHOLDER_NAMES.map(placeholderName => {
+        {placeholderNames.map(placeholderName => {
           const chipLabel = t(
             `automations.template.placeholder.${placeholderName}`,
           );
