@@ -1,9 +1,11 @@
 import {
   keepPreviousData,
+  queryOptions,
   useMutation,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import type { ApiClient } from '../../data/api/ApiClient';
 import type { Schema } from '../../domain/schema';
 import { useApi } from '../providers/dependencies';
 import { invalidateBookingQueries, queryKeys } from './queryKeys';
@@ -49,12 +51,11 @@ export function useTemplatePreviewQuery(template: string) {
   });
 }
 
-export function useScheduledSendsQuery({
-  id,
-  requestId,
-}: Schema<'Appointment'>) {
-  const api = useApi();
-  return useQuery({
+export function getScheduledSendsQueryOptions(
+  api: ApiClient,
+  { id, requestId }: Schema<'Appointment'>,
+) {
+  return queryOptions({
     queryKey: [...queryKeys.request(requestId), 'scheduledSends', id],
     queryFn: async () =>
       (
@@ -63,4 +64,8 @@ export function useScheduledSendsQuery({
         })
       ).items,
   });
+}
+
+export function useScheduledSendsQuery(appointment: Schema<'Appointment'>) {
+  return useQuery(getScheduledSendsQueryOptions(useApi(), appointment));
 }
