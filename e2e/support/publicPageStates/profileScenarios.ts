@@ -110,7 +110,7 @@ export const profileScenarios: Record<string, Scenario> = {
     await followLink(page, 'Join the waitlist');
     await reportState('profile-closed', 'They open on');
     await submitWaitlistForm(page, artist, 'maya');
-    await reportState('waitlist-invalid', 'Not sent yet');
+    await reportState('waitlist-invalid', 'Enter an email address');
     await submitWaitlistForm(page, artist, CLIENT_EMAIL);
     await reportState('waitlist-submitted', 'Check your email');
 

@@ -30,7 +30,9 @@ export function IntakeDateCard({ name, defaultInstant, isRequired }: Props) {
         title={label}
         subtitle={
           value
-            ? formatTimezone(clock.timezone)
+            ? t(`studio.intake.${name}.set`, {
+                timezone: formatTimezone(clock.timezone),
+              })
             : t(`studio.intake.${name}.unset`)
         }
         accessory={

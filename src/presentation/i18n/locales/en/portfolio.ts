@@ -21,7 +21,7 @@ export const portfolio = {
   item: {
     title: 'Portfolio photo',
     caption: 'Caption',
-    captionPlaceholder: 'Luna moth, healed six weeks',
+    captionPlaceholder: 'e.g. Luna moth, healed six weeks',
     styleTag: 'Style',
     placement: 'Placement',
     placementSuggestions: [
@@ -61,7 +61,7 @@ export const portfolio = {
     changeImage: 'Change picture',
     imageRequired: 'Choose a picture of the design.',
     designTitle: 'Title',
-    titlePlaceholder: 'Dagger and dahlias',
+    titlePlaceholder: 'e.g. Dagger and dahlias',
     size: 'Size',
     sizeUnit: 'cm',
     sizeInvalid: 'Enter a size from {{min}} to {{max}}.',
@@ -69,7 +69,7 @@ export const portfolio = {
     details: '{{sizeCm}} cm · {{duration}}',
     repeatability: 'How often will you tattoo it?',
     oneOff: 'One-off',
-    oneOffHint: 'It shows as taken once a request for it is confirmed.',
+    oneOffHint: 'It’s taken once a booking is confirmed.',
     repeatable: 'Repeatable',
     repeatableHint: 'Any number of clients can book it.',
     taken: 'Taken',

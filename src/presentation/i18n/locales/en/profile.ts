@@ -33,7 +33,7 @@ export const profile = {
   styleTags: {
     label: 'Styles',
     custom: 'Another style',
-    customPlaceholder: 'Botanical, Hand poke',
+    customPlaceholder: 'e.g. Botanical, Hand poke',
     add: 'Add style',
     tooMany: 'Choose up to {{max}} styles.',
     tooLong: 'Keep each style to {{max}} characters.',
@@ -55,7 +55,7 @@ export const profile = {
     add: 'Add a question',
     limitReached: 'You can have up to {{max}} questions.',
     question: 'Question',
-    questionPlaceholder: 'Do you take a deposit?',
+    questionPlaceholder: 'e.g. Do you take a deposit?',
     answer: 'Answer',
     untitled: 'New question',
     moveUp: 'Move up',
