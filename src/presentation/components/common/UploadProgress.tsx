@@ -21,7 +21,7 @@ export function UploadProgress({ progress }: { progress: number }) {
         size={36}
         borderWidth={0}
         color={colors.gold}
-        unfilledColor={colors.switchTrack}
+        unfilledColor={colors.textSecondary}
       />
     </View>
   );
