@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressByRole } from './pressByRole';
 
 export async function fillField(label: string, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-/** Waits for the button to be enabled, and presses it. */
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressByRole('button', name);
 }
 
 /** Searches an open `SearchableOptionSheet` and picks the option named `name`. */
@@ -15,5 +15,5 @@ export async function pickSearchedOption(
   name: RegExp,
 ): Promise<void> {
   fireEvent.changeText(await screen.findByRole('searchbox'), search);
-  fireEvent.press(await screen.findByRole('radio', { name }));
+  await pressByRole('radio', name);
 }

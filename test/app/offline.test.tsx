@@ -1,6 +1,9 @@
 import NetInfo, { NetInfoStateType } from '@react-native-community/netinfo';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAppointment, buildRequest } from '../factories/booking';
+import { buildAnswer } from '../factories/requestContent';
+import { buildAvailability } from '../factories/schedule';
+import { pressByRole } from '../pressByRole';
 import { setUpTestApp } from '../TestApp';
 import {
   launchApp,
@@ -47,14 +50,7 @@ function stubAppointmentToday(clientName: string): void {
     items: (query.get('from') ?? '') < appointment.startAt ? [appointment] : [],
   }));
   app.server.stub('get', '/blocks', { items: [] });
-  app.server.stub('get', '/availability', {
-    rules: [],
-    granularityMin: 60,
-    minNoticeDays: 0,
-    horizonDays: 90,
-    bufferMin: 0,
-    dateOverrides: [],
-  });
+  app.server.stub('get', '/availability', buildAvailability());
   app.server.stub(
     'get',
     '/requests/{id}',
@@ -62,22 +58,13 @@ function stubAppointmentToday(clientName: string): void {
       id: 'request-2',
       status: 'confirmed',
       answers: [
-        {
-          questionId: 'question-1',
-          label: 'Skin notes',
-          type: 'shortText',
-          displayValue: 'A scar on the left wrist',
-          fileUrls: [],
-          thumbnailUrls: [],
-        },
-        {
+        buildAnswer({ displayValue: 'A scar on the left wrist' }),
+        buildAnswer({
           questionId: 'question-2',
-          label: 'Reference images',
           type: 'image',
-          displayValue: '',
           fileUrls: [PHOTO_URL],
           thumbnailUrls: [THUMBNAIL_URL],
-        },
+        }),
       ],
     }),
   );
@@ -108,10 +95,6 @@ function launchInAirplaneMode(): void {
   reportNetwork(false);
 }
 
-async function openTab(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('tab', { name }));
-}
-
 beforeEach(() => stubNewRequest(app, 'Maya Okafor'));
 
 it('opens signed in with the cached requests at a cold start in airplane mode', async () => {
@@ -128,7 +111,7 @@ it('shows Chats offline although it was never opened', async () => {
   await populateCache('Priya Nair');
   launchInAirplaneMode();
 
-  await openTab('Chats');
+  await pressByRole('tab', 'Chats');
 
   expect(await screen.findByText('Priya Nair')).toBeOnTheScreen();
 });
@@ -137,7 +120,7 @@ it('opens an appointment from Calendar offline although neither was opened befor
   stubAppointmentToday('Jonas Weber');
   await populateCache('A scar on the left wrist', '"blocks"', '"availability"');
   launchInAirplaneMode();
-  await openTab('Calendar');
+  await pressByRole('tab', 'Calendar');
 
   fireEvent.press(await screen.findByText('Jonas Weber'));
 

@@ -1,6 +1,5 @@
 import { useIsRestoring } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { queryPersister } from '../../data/storage/queryPersister';
 import type { Schema } from '../../domain/schema';
 import { t } from '../i18n';
 import { useBackend, useServices } from '../providers/dependencies';
@@ -49,7 +48,6 @@ export function useSessionLifecycle(): void {
       subscribeToSignOut(() => {
         resolveConfirmation(false);
         Promise.all([
-          queryPersister.removeClient(),
           imageCache.clearImages(),
           pushGateway.unregisterToken(),
         ]).catch(showError);

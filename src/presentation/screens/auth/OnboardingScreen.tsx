@@ -18,6 +18,10 @@ import { FormContent } from '../../components/common/FormContent';
 import { Header } from '../../components/common/Header';
 import { Screen } from '../../components/common/Screen';
 import { TextField } from '../../components/common/TextField';
+import {
+  cityInputProps,
+  displayNameInputProps,
+} from '../../components/profile/profileInputProps';
 import { CurrencyField } from '../../components/settings/CurrencyField';
 import { TimezoneField } from '../../components/settings/TimezoneField';
 import { useForm } from '../../hooks/useForm';
@@ -103,9 +107,7 @@ export function OnboardingScreen() {
           name="displayName"
           label={t('auth.onboarding.name')}
           placeholder={t('auth.onboarding.namePlaceholder')}
-          autoCapitalize="words"
-          autoComplete="name"
-          autoCorrect={false}
+          {...displayNameInputProps}
           returnKeyType="next"
           submitBehavior="submit"
           onChangeText={changeDisplayName}
@@ -129,9 +131,7 @@ export function OnboardingScreen() {
           name="city"
           label={t('auth.onboarding.city')}
           isOptional
-          autoCapitalize="words"
-          autoComplete="postal-address-locality"
-          textContentType="addressCity"
+          {...cityInputProps}
           returnKeyType="done"
         />
         <TimezoneField />
