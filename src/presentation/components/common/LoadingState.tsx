@@ -7,7 +7,7 @@ import { Card } from './Card';
 const SPINNER_DELAY_MS = 1_000;
 const PLACEHOLDER_KEYS = [1, 2, 3, 4];
 
-export type SkeletonShape = 'rows' | 'fields' | 'detail' | 'grid';
+export type SkeletonShape = 'rows' | 'fields' | 'detail' | 'grid' | 'messages';
 
 function TextLines() {
   return (
@@ -46,6 +46,17 @@ function Skeleton({ shape }: { shape: SkeletonShape }) {
           </Card>
         </>
       );
+    case 'messages':
+      return PLACEHOLDER_KEYS.map(key => (
+        <View
+          key={key}
+          style={[
+            styles.block,
+            styles.bubble,
+            key % 2 === 0 && styles.outgoingBubble,
+          ]}
+        />
+      ));
     case 'grid':
       return (
         <View style={styles.grid}>
@@ -100,6 +111,13 @@ const styles = StyleSheet.create({
   shortLine: { width: '40%', height: 14 },
   field: { gap: spacing.sm, marginBottom: spacing.sm },
   control: { height: sizes.control },
+  bubble: {
+    width: '64%',
+    height: 60,
+    marginTop: spacing.sm,
+    borderRadius: radii.chip,
+  },
+  outgoingBubble: { alignSelf: 'flex-end' },
   photo: { height: 240 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: { flexGrow: 1, width: '45%', aspectRatio: 1 },
