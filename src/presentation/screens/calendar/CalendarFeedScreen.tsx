@@ -22,7 +22,7 @@ import {
   useDeleteCalendarFeedMutation,
 } from '../../queries/calendarFeed';
 import { requestConfirmation } from '../../store/confirmationStore';
-import { showErrorMessage, showToast } from '../../store/toastStore';
+import { showError, showErrorMessage, showToast } from '../../store/toastStore';
 
 /** The webcal scheme makes a calendar app subscribe. An https URL would import the events once. */
 function openSubscription(feedUrl: string): void {
@@ -73,9 +73,9 @@ function EnabledFeed({ url }: { url: string }) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      mutations[change].mutate(undefined, {
-        onSuccess: () => showToast(t(`calendar.feed.${change}.done`)),
-      });
+      mutations[change]
+        .mutateAsync()
+        .then(() => showToast(t(`calendar.feed.${change}.done`)), showError);
     }
   }
 
