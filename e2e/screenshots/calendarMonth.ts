@@ -11,7 +11,7 @@ const PLAIN_BOOKINGS: BookingRow[] = [
   ['Tom Lindqvist', 'mountains', 'Upper arm', '01T08'],
   ['Maya Okafor', 'moth', 'Sternum', '01T13'],
   ['Jonas Weber', 'fern', 'Forearm', '03T11'],
-  [LONG_CLIENT_NAME, null, 'Left shoulder blade and upper back', '11T10'],
+  [LONG_CLIENT_NAME, null, 'Back', '11T10'],
   ['Inés Carrillo', 'dagger', 'Calf', '11T13'],
   ['Priya Nair', 'lotus', 'Shoulder', '11T16'],
   ['Sam Becker', 'sun', 'Thigh', '17T12'],
@@ -50,7 +50,7 @@ export async function fillCalendarMonth(artist: Artist): Promise<void> {
   const seriesId = await bookRow(artist, [
     'Arjun Rao',
     'mandala',
-    'Sleeve',
+    'Upper arm',
     '02T10',
   ]);
   for (const start of ['08T14', '15T14', '22T14', '29T14']) {

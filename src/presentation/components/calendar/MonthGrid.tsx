@@ -22,7 +22,8 @@ interface Props {
   /** Empty until the month has loaded. */
   days: DaySchedule[];
   onSelectDate(date: LocalDate): void;
-  onSelectMonth(monthStart: LocalDate): void;
+  /** Called on a swipe. The shown month follows `selectedDate` alone. */
+  onShiftMonth(monthOffset: number): void;
 }
 
 function buildMarking(
@@ -59,7 +60,7 @@ export function MonthGrid({
   selectedDate,
   days,
   onSelectDate,
-  onSelectMonth,
+  onShiftMonth,
 }: Props) {
   const clock = useWallClock();
   const markedDates = Object.fromEntries(
@@ -85,9 +86,8 @@ export function MonthGrid({
       theme={gridTheme}
       style={styles.grid}
       onDayPress={({ dateString }) => onSelectDate(dateString)}
-      onMonthChange={({ dateString }) =>
-        onSelectMonth(getMonthStart(dateString))
-      }
+      onPressArrowLeft={() => onShiftMonth(-1)}
+      onPressArrowRight={() => onShiftMonth(1)}
     />
   );
 }

@@ -34,12 +34,9 @@ export function CalendarScreen() {
   const date = isAgenda ? today : (pickedDate ?? today);
   const query = useScheduleQuery(date, isAgenda ? agendaMonthCount : 1);
 
-  function selectMonth(monthStart: LocalDate) {
-    if (monthStart !== getMonthStart(date)) {
-      setPickedDate(
-        monthStart === getMonthStart(today) ? undefined : monthStart,
-      );
-    }
+  function shiftMonth(monthOffset: number) {
+    const monthStart = getMonthStart(date, monthOffset);
+    setPickedDate(monthStart === getMonthStart(today) ? undefined : monthStart);
   }
 
   return (
@@ -60,9 +57,7 @@ export function CalendarScreen() {
       <CalendarToolbar
         mode={mode}
         onChangeMode={setMode}
-        onShiftMonth={monthOffset =>
-          selectMonth(getMonthStart(date, monthOffset))
-        }
+        onShiftMonth={shiftMonth}
         onSelectToday={() => setPickedDate(undefined)}
       />
       {isAgenda ? (
@@ -77,7 +72,7 @@ export function CalendarScreen() {
           query={query}
           selectedDate={date}
           onSelectDate={setPickedDate}
-          onSelectMonth={selectMonth}
+          onShiftMonth={shiftMonth}
         />
       )}
     </Screen>

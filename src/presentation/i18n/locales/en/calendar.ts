@@ -16,9 +16,9 @@ export const calendar = {
   },
   agenda: {
     title: 'Coming up',
-    emptyTitle: 'Nothing booked yet',
+    emptyTitle: 'Nothing coming up',
     emptyMessage:
-      'Confirmed requests land here. Add the bookings you already have, so those times aren’t offered again.',
+      'Add the bookings you already have, so those times aren’t offered again.',
     end: 'That’s everything to the end of {{month}}',
     showMore: 'Show later months',
   },
@@ -54,7 +54,7 @@ export const calendar = {
   feed: {
     title: 'Calendar feed',
     menuHint: 'See your bookings in another calendar app',
-    offTitle: 'Your bookings, in your own calendar',
+    offTitle: 'Bookings in your own calendar',
     offMessage:
       'Get a private link that Apple Calendar, Google Calendar or Outlook can subscribe to.',
     turnOn: 'Turn on feed',
