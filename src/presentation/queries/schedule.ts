@@ -10,11 +10,7 @@ import {
   listMonthDates,
   listMonthStarts,
 } from '../../domain/calendarRange';
-import {
-  buildDaySchedule,
-  type DaySchedule,
-  suggestStart,
-} from '../../domain/daySchedule';
+import { buildDaySchedule, type DaySchedule } from '../../domain/daySchedule';
 import type { LocalDate } from '../../domain/WallClock';
 import { useApi } from '../providers/dependencies';
 import { useWallClock } from '../providers/profile';
@@ -104,17 +100,4 @@ export function useScheduleQuery(
 export function useDayScheduleQuery(date: LocalDate) {
   const { days, error } = useScheduleQuery(date);
   return { day: days.find(day => day.date === date), error };
-}
-
-/** Suggests a start on `date` from what is cached, so that a form opens without waiting. */
-export function useSuggestedStart(
-  date: LocalDate,
-  durationMin: number,
-): string {
-  const { day } = useDayScheduleQuery(date);
-  return suggestStart(
-    useWallClock(),
-    day ?? { date, entries: [] },
-    durationMin,
-  );
 }

@@ -19,14 +19,17 @@ const series = [1, 2, 3, 4, 5, 6].map(ordinal =>
   }),
 );
 
-function renderSection(appointments: Schema<'Appointment'>[]) {
+function renderSection(
+  appointments: Schema<'Appointment'>[],
+  appointmentId?: string,
+) {
   const request = buildRequest({
     status: 'confirmed',
     allowedActions: ['addAppointment'],
     appointments,
   });
   app.renderScreen('RequestDetail', () => (
-    <AppointmentSection request={request} />
+    <AppointmentSection request={request} appointmentId={appointmentId} />
   ));
 }
 
@@ -42,6 +45,16 @@ it('opens a long series on the next appointment and its neighbours', async () =>
     'Sitting 3 of 6 · 2 h',
     'Sitting 4 of 6 · 2 h',
     'Sitting 5 of 6 · 2 h',
+  ]);
+});
+
+it('acts on the appointment that was pressed in the calendar', async () => {
+  renderSection(series, 'appointment-6');
+
+  fireEvent.press(await screen.findByLabelText('Reschedule'));
+
+  expect(app.navigations).toMatchObject([
+    { params: { appointment: { id: 'appointment-6' } } },
   ]);
 });
 

@@ -8,18 +8,25 @@ import { SeriesActions } from './SeriesActions';
 
 const WINDOW_SIZE = 3;
 
-/** Returns the index of the first scheduled appointment, or of the last when all are closed. */
-function findCurrentIndex(appointments: Schema<'Appointment'>[]): number {
-  const index = appointments.findIndex(({ status }) => status === 'scheduled');
-  return index === -1 ? appointments.length - 1 : index;
+interface Props {
+  request: Schema<'BookingRequest'>;
+  /** The appointment that the artist pressed in the calendar. */
+  appointmentId?: string;
+}
+
+/** Returns the index of `appointmentId`, else of the first scheduled appointment, else the last. */
+function findCurrentIndex(
+  appointments: Schema<'Appointment'>[],
+  appointmentId?: string,
+): number {
+  const current =
+    appointments.find(({ id }) => id === appointmentId) ??
+    appointments.find(({ status }) => status === 'scheduled');
+  return current ? appointments.indexOf(current) : appointments.length - 1;
 }
 
 /** The appointments of a request. A long series opens on the current one and its neighbours. */
-export function AppointmentSection({
-  request,
-}: {
-  request: Schema<'BookingRequest'>;
-}) {
+export function AppointmentSection({ request, appointmentId }: Props) {
   const { appointments, allowedActions } = request;
   const count = appointments.length;
   // The list is truncated at this count only, so that a newly added appointment is never hidden.
@@ -31,7 +38,7 @@ export function AppointmentSection({
   }
 
   const isTruncated = count === truncatedCount && count > WINDOW_SIZE + 1;
-  const currentIndex = findCurrentIndex(appointments);
+  const currentIndex = findCurrentIndex(appointments, appointmentId);
   const startIndex = Math.max(
     0,
     Math.min(currentIndex - 1, count - WINDOW_SIZE),

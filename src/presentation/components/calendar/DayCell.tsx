@@ -59,7 +59,7 @@ export function DayCell({ date, marking = {}, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  cell: { minHeight: 46, alignSelf: 'stretch', alignItems: 'center', gap: 2 },
+  cell: { minHeight: 48, alignSelf: 'stretch', alignItems: 'center', gap: 2 },
   circle: {
     width: 34,
     height: 34,

@@ -40,7 +40,7 @@ export function MonthView({ query, ...gridProps }: Props) {
 
 const styles = StyleSheet.create({
   content: {
-    gap: spacing.sm,
+    gap: spacing.md,
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.lg,
   },

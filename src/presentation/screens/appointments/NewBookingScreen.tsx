@@ -7,6 +7,7 @@ import { AppointmentKindField } from '../../components/appointments/AppointmentK
 import { AppointmentTimeFields } from '../../components/appointments/AppointmentTimeFields';
 import { BookingClientFields } from '../../components/appointments/BookingClientFields';
 import { BookingDetailsFields } from '../../components/appointments/BookingDetailsFields';
+import { SuggestedStartLoader } from '../../components/appointments/SuggestedStartLoader';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { EditorScreen } from '../../components/common/EditorScreen';
@@ -16,11 +17,11 @@ import { formatTimezone } from '../../i18n/timeText';
 import type { RouteProps } from '../../navigation/routes';
 import { useProfile, useWallClock } from '../../providers/profile';
 import { useCreateManualBookingMutation } from '../../queries/appointments';
-import { useSuggestedStart } from '../../queries/schedule';
 import { sizes, spacing } from '../../theme';
 import {
   createManualBookingSchema,
   getManualBookingValues,
+  type ManualBookingValues,
   toManualBookingInput,
 } from '../../validation/manualBookingForm';
 
@@ -45,24 +46,22 @@ function GroupHeading({
   );
 }
 
-export function NewBookingScreen({ route }: RouteProps<'NewBooking'>) {
+function BookingEditor({
+  initialValues,
+}: {
+  initialValues: ManualBookingValues;
+}) {
   const clock = useWallClock();
   const { currency } = useProfile();
-  const { clientId = '', date = clock.getToday(), isWalkIn } = route.params;
   const [id] = useState(generateId);
   const createBooking = useCreateManualBookingMutation();
-  const suggestedStartAt = useSuggestedStart(date, DEFAULT_DURATION_MIN);
 
   return (
     <EditorScreen
       title={t('appointments.newBooking.title')}
       subtitle={formatTimezone(clock.timezone)}
       submitLabel={t('appointments.newBooking.submit')}
-      initialValues={getManualBookingValues({
-        clientId,
-        startAt: isWalkIn ? getCurrentMinute() : suggestedStartAt,
-        durationMin: isWalkIn ? WALK_IN_DURATION_MIN : DEFAULT_DURATION_MIN,
-      })}
+      initialValues={initialValues}
       validationSchema={createManualBookingSchema(currency)}
       onSave={async values => {
         await createBooking.mutateAsync({
@@ -94,6 +93,30 @@ export function NewBookingScreen({ route }: RouteProps<'NewBooking'>) {
         </>
       )}
     </EditorScreen>
+  );
+}
+
+export function NewBookingScreen({ route }: RouteProps<'NewBooking'>) {
+  const clock = useWallClock();
+  const { clientId = '', date = clock.getToday(), isWalkIn } = route.params;
+  const durationMin = isWalkIn ? WALK_IN_DURATION_MIN : DEFAULT_DURATION_MIN;
+
+  return (
+    <SuggestedStartLoader
+      title={t('appointments.newBooking.title')}
+      date={date}
+      durationMin={durationMin}
+    >
+      {startAt => (
+        <BookingEditor
+          initialValues={getManualBookingValues({
+            clientId,
+            startAt: isWalkIn ? getCurrentMinute() : startAt,
+            durationMin,
+          })}
+        />
+      )}
+    </SuggestedStartLoader>
   );
 }
 

@@ -15,6 +15,7 @@ import {
   NotifyClientField,
   UnreachableClientNotice,
 } from '../../components/appointments/NotifyClientField';
+import { SuggestedStartLoader } from '../../components/appointments/SuggestedStartLoader';
 import { EditorScreen } from '../../components/common/EditorScreen';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { PricingFields } from '../../components/deposits/PricingFields';
@@ -27,7 +28,6 @@ import {
   useChangeRequestStatusMutation,
   useRequestQuery,
 } from '../../queries/request';
-import { useSuggestedStart } from '../../queries/schedule';
 import {
   createPricingSchema,
   getPricingValues,
@@ -51,7 +51,12 @@ function getDefaultDate(
   return addDays(clock.getDate(Math.max(Date.now(), ...scheduledStarts)), 1);
 }
 
-function AppointmentEditor({ request }: { request: Schema<'BookingRequest'> }) {
+interface EditorProps {
+  request: Schema<'BookingRequest'>;
+  suggestedStartAt: string;
+}
+
+function AppointmentEditor({ request, suggestedStartAt }: EditorProps) {
   const { allowedActions, billing, openOffer, suggestedDurationMin } = request;
   const clock = useWallClock();
   const [id] = useState(generateId);
@@ -61,10 +66,6 @@ function AppointmentEditor({ request }: { request: Schema<'BookingRequest'> }) {
   );
   const changeStatus = useChangeRequestStatusMutation(request.id);
   const createAppointment = useCreateAppointmentMutation(request.id);
-  const suggestedStartAt = useSuggestedStart(
-    getDefaultDate(clock, request),
-    suggestedDurationMin,
-  );
   const isReachable = allowedActions.includes('sendMessage');
   const offer = mode === 'confirmation' ? openOffer : undefined;
 
@@ -119,13 +120,25 @@ function AppointmentEditor({ request }: { request: Schema<'BookingRequest'> }) {
 }
 
 export function SetAppointmentScreen({ route }: RouteProps<'SetAppointment'>) {
+  const clock = useWallClock();
+  const title = t('appointments.addition.direct');
   return (
     <QueryScreen
       query={useRequestQuery(route.params.requestId)}
-      title={t('appointments.addition.direct')}
+      title={title}
       shape="fields"
     >
-      {request => <AppointmentEditor request={request} />}
+      {request => (
+        <SuggestedStartLoader
+          title={title}
+          date={getDefaultDate(clock, request)}
+          durationMin={request.suggestedDurationMin}
+        >
+          {startAt => (
+            <AppointmentEditor request={request} suggestedStartAt={startAt} />
+          )}
+        </SuggestedStartLoader>
+      )}
     </QueryScreen>
   );
 }
