@@ -131,7 +131,7 @@ test('request detail in later stages', async ({
   await page.getByRole('checkbox').first().waitFor();
   await captureScreen(page, 'offer-slot-new-dates');
   await pressButton(page, 'Back');
-  await pressButton(page, 'Mark completed');
+  await chooseRequestAction(page, 'Mark completed');
   await captureScreen(page, 'request-detail-complete');
 });
 

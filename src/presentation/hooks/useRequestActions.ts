@@ -23,13 +23,7 @@ interface ActionControl {
   onPress(): void;
 }
 
-function confirmCompletion(
-  request: Schema<'BookingRequest'>,
-): Promise<boolean> {
-  const hasUpcomingAppointment = request.appointments.some(
-    ({ status, startAt }) =>
-      status === 'scheduled' && Date.parse(startAt) > Date.now(),
-  );
+function confirmCompletion(hasUpcomingAppointment: boolean): Promise<boolean> {
   return requestConfirmation({
     title: t('requests.completion.title'),
     message: hasUpcomingAppointment
@@ -47,6 +41,10 @@ export function useRequestActions(request: Schema<'BookingRequest'>) {
   const navigation = useNavigation();
   const statusMutation = useChangeRequestStatusMutation(requestId);
   const withdrawal = useWithdrawOffer(requestId);
+  const hasUpcomingAppointment = request.appointments.some(
+    ({ status, startAt }) =>
+      status === 'scheduled' && Date.parse(startAt) > Date.now(),
+  );
 
   const changeStatus = (to: Schema<'RequestStatus'>) =>
     statusMutation.mutate(
@@ -88,7 +86,7 @@ export function useRequestActions(request: Schema<'BookingRequest'>) {
       label: t('requests.actions.complete'),
       icon: CircleCheck,
       onPress: async () => {
-        if (await confirmCompletion(request)) {
+        if (await confirmCompletion(hasUpcomingAppointment)) {
           changeStatus('completed');
         }
       },
@@ -114,5 +112,16 @@ export function useRequestActions(request: Schema<'BookingRequest'>) {
     },
   };
 
-  return { controls, isBusy: statusMutation.isPending || withdrawal.isPending };
+  const forwardActions: Schema<'RequestAction'>[] = openOffer
+    ? ['complete', 'confirm']
+    : ['complete', 'offerSlot', 'confirm'];
+
+  return {
+    controls,
+    /** The action that leads to the next stage. There is none while an appointment is still to come. */
+    primaryAction: hasUpcomingAppointment
+      ? undefined
+      : forwardActions.find(action => request.allowedActions.includes(action)),
+    isBusy: statusMutation.isPending || withdrawal.isPending,
+  };
 }

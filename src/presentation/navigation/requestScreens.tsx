@@ -13,7 +13,8 @@ import { TriageResultsScreen } from '../screens/triage/TriageResultsScreen';
 import { Stack } from './routes';
 
 export type RequestRoutes = {
-  RequestDetail: { requestId: string };
+  /** With `appointmentId`, that appointment starts expanded. */
+  RequestDetail: { requestId: string; appointmentId?: string };
   CloseRequest: { requestId: string; to: 'declined' | 'cancelled' };
   /** With `appointmentId`, the pick moves that appointment. */
   OfferSlot: { requestId: string; appointmentId?: string };

@@ -39,10 +39,16 @@ interface Props {
   requestId?: string;
   /** Edits the message as a template for many clients, with placeholder chips and a preview. */
   isTemplate?: boolean;
+  /** Shows under the message, unless `isTemplate`. */
+  hint?: string;
 }
 
 /** Edits `ClientMessageValues` in the surrounding form. */
-export function ClientMessageFields({ requestId, isTemplate = false }: Props) {
+export function ClientMessageFields({
+  requestId,
+  isTemplate = false,
+  hint,
+}: Props) {
   const { values, setFieldValue } = useFormikContext<ClientMessageValues>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = t('requests.clientMessage.label');
@@ -71,7 +77,7 @@ export function ClientMessageFields({ requestId, isTemplate = false }: Props) {
           {isTemplate ? (
             <TemplateField name="message" label={label} />
           ) : (
-            <TextField name="message" label={label} multiline />
+            <TextField name="message" label={label} hint={hint} multiline />
           )}
           <Button
             label={t('requests.clientMessage.useSavedReply')}

@@ -4,30 +4,18 @@ import { useRequestActions } from '../../hooks/useRequestActions';
 import { spacing } from '../../theme';
 import { Button } from '../common/Button';
 
-/** Returns the allowed action that takes `request` to its next stage. */
-function findPrimaryAction({
-  allowedActions,
-  openOffer,
-}: Schema<'BookingRequest'>) {
-  const candidates: Schema<'RequestAction'>[] = openOffer
-    ? ['complete', 'confirm']
-    : ['complete', 'offerSlot', 'confirm'];
-  return candidates.find(action => allowedActions.includes(action));
-}
-
 /** The chat opens even without `sendMessage`, because its history stays readable. */
 export function RequestDetailFooter({
   request,
 }: {
   request: Schema<'BookingRequest'>;
 }) {
-  const { controls, isBusy } = useRequestActions(request);
-  const primaryAction = findPrimaryAction(request);
+  const { controls, primaryAction, isBusy } = useRequestActions(request);
   return (
     <View style={styles.buttons}>
       <Button
         {...controls.sendMessage}
-        variant="secondary"
+        variant={primaryAction ? 'secondary' : 'primary'}
         style={styles.chat}
       />
       {primaryAction && (

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import {
+  buildAppointment,
   buildClient,
   buildRequest,
   buildSlotOffer,
@@ -123,6 +124,18 @@ it('completes a confirmed request after asking', async () => {
   expect(app.server.listCalls('post', STATUS_CHANGES_PATH)).toMatchObject([
     { body: { to: 'completed' } },
   ]);
+});
+
+it('warns that completion also closes an upcoming appointment', async () => {
+  renderDetail({
+    status: 'confirmed',
+    allowedActions: ['complete'],
+    appointments: [buildAppointment()],
+  });
+
+  await chooseMenuAction('Mark completed');
+
+  expect(await screen.findByText(/sittings still to come/)).toBeOnTheScreen();
 });
 
 it('leads with Confirm when slots cannot be offered', async () => {

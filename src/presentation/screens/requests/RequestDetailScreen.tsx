@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { listRequestPhotos } from '../../../domain/requestContent';
 import { AppointmentSection } from '../../components/appointments/AppointmentSection';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { ScrollContent } from '../../components/common/ScrollContent';
@@ -13,7 +14,6 @@ import { RequestAnswers } from '../../components/requests/RequestAnswers';
 import { RequestDetailFooter } from '../../components/requests/RequestDetailFooter';
 import { RequestDetailHeader } from '../../components/requests/RequestDetailHeader';
 import { StageBar } from '../../components/requests/StageBar';
-import { listRequestPhotos } from '../../../domain/requestContent';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { t } from '../../i18n';
 import type { RouteProps } from '../../navigation/routes';
@@ -22,7 +22,7 @@ import { useRequestQuery } from '../../queries/request';
 import { useIsOffline } from '../../store/connectivityStore';
 
 export function RequestDetailScreen({ route }: RouteProps<'RequestDetail'>) {
-  const { requestId } = route.params;
+  const { requestId, appointmentId } = route.params;
   const query = useRequestQuery(requestId);
   const refreshControl = useRefreshControl(query.refetch);
   const { mutate: markNotificationsRead } = useMarkNotificationsReadMutation();
@@ -49,7 +49,10 @@ export function RequestDetailScreen({ route }: RouteProps<'RequestDetail'>) {
           <ScrollContent refreshControl={refreshControl}>
             <StageBar request={request} />
             {request.openOffer && <OpenOfferCard offer={request.openOffer} />}
-            <AppointmentSection request={request} />
+            <AppointmentSection
+              request={request}
+              appointmentId={appointmentId}
+            />
             <PhotoMosaic photos={listRequestPhotos(request)} />
             <RequestAnswers request={request} />
             <BillingSection request={request} />

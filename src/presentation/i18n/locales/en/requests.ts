@@ -115,7 +115,7 @@ export const requests = {
     message:
       'This closes the request for good. Aftercare and the follow-up still go out.',
     upcomingMessage:
-      'This closes the request for good, with the sittings still to come. To finish just one sitting, mark that appointment as done instead.',
+      'This closes the request for good, and cancels any further sittings still to come. To finish just one sitting, mark that appointment as done instead.',
     keep: 'Not yet',
   },
   closure: {
