@@ -12,6 +12,11 @@ import { removePushBanner, showPushBanner } from './pushBanner';
 /** A longer delay overflows `setTimeout`, which then fires at once. */
 const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
 
+interface Options {
+  hasBanners: boolean;
+  isPermissionDenied: boolean;
+}
+
 /** Claims notifications from the real server and, if `hasBanners`, shows them above the preview. */
 export class FakePushGateway implements PushGateway {
   private readonly installation: PushInstallation;
@@ -20,13 +25,13 @@ export class FakePushGateway implements PushGateway {
 
   constructor(
     api: ApiClient,
-    private readonly hasBanners: boolean,
+    private readonly options: Options,
   ) {
     this.installation = new PushInstallation(api);
   }
 
   async getPermission(): Promise<PushPermission> {
-    return 'granted';
+    return this.options.isPermissionDenied ? 'denied' : 'granted';
   }
 
   requestPermission(): Promise<PushPermission> {
@@ -74,7 +79,7 @@ export class FakePushGateway implements PushGateway {
   private displayNotification(
     notification: Schema<'Notification'> | LocalReminder,
   ): void {
-    if (this.hasBanners) {
+    if (this.options.hasBanners) {
       showPushBanner(notification, () => this.tapListener?.(notification));
     }
   }

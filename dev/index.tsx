@@ -30,7 +30,10 @@ const services: Services = {
     clearImages: async () => {},
   },
   imagePicker: browserImagePicker,
-  pushGateway: new FakePushGateway(backend.api, hasBanners),
+  pushGateway: new FakePushGateway(backend.api, {
+    hasBanners,
+    isPermissionDenied: parameters.has('denyPush'),
+  }),
   shareDialog: {
     shareLink: async url => showToast(`A phone would now share ${url}`),
   },

@@ -168,7 +168,11 @@ test('chats and notifications', async ({
   await captureScreen(page, 'chat-no-contact');
 });
 
-test('notification settings', async ({ openSignedInApp, page }) => {
+test('notification settings and banner', async ({
+  artist,
+  openSignedInApp,
+  page,
+}) => {
   await captureLoadStates(
     page,
     'notifications',
@@ -185,6 +189,16 @@ test('notification settings', async ({ openSignedInApp, page }) => {
   await captureScreen(page, 'notification-settings');
   await pressButton(page, /Remind me/);
   await captureScreen(page, 'notification-settings-reminder');
+
+  await page.goto(`${page.url()}&banners`);
+  await artist.submitRequest({ artwork: ['moth'] });
+  await page.getByRole('button', { name: /^Push notification/ }).waitFor();
+  await captureScreen(page, 'push-banner');
+
+  await page.goto(`${page.url()}&denyPush`);
+  await pressButton(page, /^Notifications/);
+  await pressButton(page, 'Notification settings');
+  await captureScreen(page, 'notification-settings-denied');
 });
 
 test('automations and saved replies', async ({

@@ -42,7 +42,7 @@ export function AutomationCard({
           onChange={enabled => update.mutate({ enabled, template })}
         />
       </View>
-      <TemplatePreview segments={preview} />
+      <TemplatePreview segments={preview} maxLineCount={3} />
       <Button
         label={t('automations.edit')}
         accessibilityLabel={t('automations.editNamed', { name })}

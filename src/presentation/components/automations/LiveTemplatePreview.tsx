@@ -8,8 +8,14 @@ import { TemplatePreview } from './TemplatePreview';
 
 const PREVIEW_DELAY_MS = 200;
 
+interface Props {
+  template: string;
+  /** The error under the field then already names any unknown placeholder. */
+  hasFieldError: boolean;
+}
+
 /** Has the server fill `template` with sample values whenever typing pauses. */
-export function LiveTemplatePreview({ template }: { template: string }) {
+export function LiveTemplatePreview({ template, hasFieldError }: Props) {
   const [debouncedTemplate] = useDebounce(template.trim(), PREVIEW_DELAY_MS);
   const { data, isError, isPaused } =
     useTemplatePreviewQuery(debouncedTemplate);
@@ -27,7 +33,7 @@ export function LiveTemplatePreview({ template }: { template: string }) {
   return (
     <Section title={t('automations.template.preview')}>
       <TemplatePreview segments={data.segments} />
-      {data.unknownPlaceholders.length > 0 && (
+      {data.unknownPlaceholders.length > 0 && !hasFieldError && (
         <Notice
           isWarning
           message={t('automations.template.unknown', {

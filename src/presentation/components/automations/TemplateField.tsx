@@ -28,7 +28,7 @@ export function TemplateField({
   label,
   placeholderNames = PLACEHOLDER_NAMES,
 }: Props) {
-  const [{ value }, , { setValue }] = useField<string>(name);
+  const [{ value }, { error }, { setValue }] = useField<string>(name);
   const selectionRef = useRef<TextSelection>(undefined);
   // The selection is controlled only after an insertion. Always controlled, it jumps on Android.
   const [forcedSelection, setForcedSelection] = useState<TextSelection>();
@@ -74,7 +74,10 @@ export function TemplateField({
           );
         })}
       </ChipRow>
-      <LiveTemplatePreview template={value} />
+      <LiveTemplatePreview
+        template={value}
+        hasFieldError={error !== undefined}
+      />
     </View>
   );
 }

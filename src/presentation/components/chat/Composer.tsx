@@ -75,7 +75,11 @@ export function Composer({ requestId, isDisabled, onOpenShortcuts }: Props) {
             editable={!isDisabled}
             value={draft.text}
             onChangeText={text => setChatDraft(requestId, { ...draft, text })}
-            style={[controlStyles.input, styles.input]}
+            style={[
+              controlStyles.input,
+              styles.input,
+              isDisabled && styles.disabled,
+            ]}
           />
           <View style={styles.shortcutButton}>
             <IconButton
@@ -111,6 +115,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
   },
   input: { maxHeight: 132, paddingTop: spacing.md },
+  disabled: { opacity: 0.45 },
   // The button overlaps the border of the box, which is then as tall as the buttons beside it.
   shortcutButton: { alignSelf: 'flex-end', margin: -1 },
 });

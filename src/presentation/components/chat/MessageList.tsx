@@ -3,7 +3,7 @@ import { FlatList, type ListRenderItem, StyleSheet } from 'react-native';
 import { isOutboxMessage, type ThreadMessage } from '../../../domain/chat';
 import { formatRelativeDate } from '../../i18n/timeText';
 import { useWallClock } from '../../providers/profile';
-import { spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { MessageRow } from './MessageRow';
 
 /** A new message scrolls into view only while the artist is near the newest one. */
@@ -65,11 +65,14 @@ export function MessageList({
       windowSize={9}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      style={styles.list}
       contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // The list is inverted, so this border shows under the header.
+  list: { borderBottomWidth: 1, borderBottomColor: colors.cardBorder },
   content: { paddingHorizontal: spacing.gutter, paddingVertical: 6 },
 });

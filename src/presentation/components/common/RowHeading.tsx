@@ -50,6 +50,6 @@ export function RowHeading({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   age: { minHeight: typography.bodyStrong.lineHeight, alignItems: 'center' },
 });

@@ -41,6 +41,9 @@ interface Props {
 function NotificationRowView({ notification, onOpen }: Props) {
   const { kind, title, body, isRead, createdAt } = notification;
   const { glyph, color } = KIND_ICONS[kind];
+  // Without a request to open, the body is the only place to read the details.
+  const bodyLineCount = notification.requestId ? 2 : undefined;
+
   return (
     <Card onPress={() => onOpen(notification)} style={styles.card}>
       <View style={styles.icon}>
@@ -49,14 +52,11 @@ function NotificationRowView({ notification, onOpen }: Props) {
       <View style={styles.text}>
         <RowHeading
           title={title}
-          titleLineCount={2}
+          titleLineCount={5}
           timestamp={createdAt}
           isUnread={!isRead}
         />
-        <AppText
-          variant="secondary"
-          numberOfLines={notification.requestId ? 2 : undefined}
-        >
+        <AppText variant="secondary" numberOfLines={bodyLineCount}>
           {body}
         </AppText>
       </View>
