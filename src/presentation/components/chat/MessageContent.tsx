@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import type { Schema } from '../../../domain/schema';
 import { t } from '../../i18n';
 import { AppText } from '../common/AppText';
@@ -33,7 +34,9 @@ export function MessageContent({ message }: { message: Schema<'Message'> }) {
         </AppText>
       ) : null}
       {message.offer ? (
-        <OfferCard offer={message.offer} />
+        <View style={styles.offer}>
+          <OfferCard offer={message.offer} />
+        </View>
       ) : (
         <MessageBubble
           direction={message.direction}
@@ -47,3 +50,7 @@ export function MessageContent({ message }: { message: Schema<'Message'> }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  offer: { width: 264, maxWidth: '100%' },
+});

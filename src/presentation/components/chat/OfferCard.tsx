@@ -91,7 +91,7 @@ export function OfferCard({ offer }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { width: 264, maxWidth: '100%', paddingBottom: 0 },
+  card: { paddingBottom: 0 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { marginBottom: spacing.sm },
   text: { flex: 1 },

@@ -58,7 +58,7 @@ export function Thread({ request }: { request: Schema<'BookingRequest'> }) {
             message={t('chat.thread.emptyMessage')}
           />
         ) : (
-          <QueryFallback query={query} shape="fields" />
+          <QueryFallback query={query} shape="messages" />
         )}
       </ScrollView>
     );

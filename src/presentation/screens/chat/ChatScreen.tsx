@@ -16,7 +16,7 @@ export function ChatScreen({ route }: RouteProps<'Chat'>) {
   usePrefetchInfiniteQuery(getMessagesQueryOptions(useApi(), requestId));
 
   return (
-    <QueryScreen query={query} title={t('chat.title')} shape="fields">
+    <QueryScreen query={query} title={t('chat.title')} shape="messages">
       {request => (
         // A tapped notification can swap the request under the mounted screen.
         <Screen
