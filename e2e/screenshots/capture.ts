@@ -8,12 +8,8 @@ const PHONE = { width: 390, height: 844 };
 const DESKTOP = { width: 1280, height: 800 };
 
 /** Takes screenshots until two in a row are equal, so that animations and images have settled. */
-async function saveStableScreenshot(
-  page: Page,
-  path: string,
-  fullPage: boolean,
-): Promise<void> {
-  const options = { fullPage, animations: 'disabled' } as const;
+async function saveStableScreenshot(page: Page, path: string): Promise<void> {
+  const options = { animations: 'disabled' } as const;
   let previous = await page.screenshot(options);
   await expect(async () => {
     const current = await page.screenshot({ ...options, path });
@@ -30,7 +26,6 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await saveStableScreenshot(
       page,
       `${OUTPUT_DIRECTORY}/${name}-${viewport.width}.png`,
-      false,
     );
   }
 }
@@ -39,10 +34,16 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
 export async function capturePage(page: Page, name: string): Promise<void> {
   for (const viewport of [DESKTOP, SMALL_PHONE, PHONE]) {
     await page.setViewportSize(viewport);
+    // A viewport as tall as the page keeps a fixed footer at its end.
+    const height = await page.evaluate(() =>
+      document.querySelector('dialog[open]')
+        ? window.innerHeight
+        : document.documentElement.scrollHeight,
+    );
+    await page.setViewportSize({ ...viewport, height });
     await saveStableScreenshot(
       page,
       `${OUTPUT_DIRECTORY}/${name}-${viewport.width}.png`,
-      true,
     );
   }
 }
