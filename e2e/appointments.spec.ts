@@ -39,6 +39,17 @@ test.describe('before the first of two appointments', () => {
     await expect(findText(page, 'Sitting 2 of 5')).toBeVisible();
   });
 
+  test('opens on the appointment that was pressed in the calendar', async ({
+    page,
+  }) => {
+    await pressButton(page, 'Back');
+    await openAppointment(page, 'Monday 21');
+
+    await pressButton(page, 'Reschedule');
+
+    await expect(findText(page, 'Mon 21 Jun, 10:00–14:00')).toBeVisible();
+  });
+
   test('adds a touch-up directly', async ({ page }) => {
     await pressButton(page, 'Add a sitting');
     await pressButton(page, /^Set a time/);

@@ -8,11 +8,12 @@ import {
 } from '../support/calendarActions';
 import { test } from '../support/fixtures';
 import { chooseRequestAction, openRequest } from '../support/requestActions';
-import { fillCalendarMonth } from './calendarMonth';
+import { enableConsent, fillCalendarMonth } from './calendarMonth';
 import { captureScreen } from './capture';
 
 test.beforeEach(async ({ artist, openSignedInApp }) => {
   await fillCalendarMonth(artist);
+  await enableConsent(artist);
   await artist.submitRequest({ name: 'Noor Haddad' });
   await openSignedInApp();
 });
@@ -42,7 +43,7 @@ test('manual confirmation and new booking', async ({ page }) => {
 test('appointments of a request', async ({ page }) => {
   await openAppointment(page, 'Tuesday 1', 'Tom Lindqvist');
   await pressButton(page, 'Automated messages');
-  await findText(page, 'Aftercare').waitFor();
+  await findText(page, 'Aftercare').scrollIntoViewIfNeeded();
   await captureScreen(page, 'appointment-single');
   await pressButton(page, 'More for this appointment');
   await captureScreen(page, 'appointment-menu');
@@ -60,6 +61,6 @@ test('appointments of a request', async ({ page }) => {
   await captureScreen(page, 'appointment-cancel');
   await pressButton(page, 'Back');
   await pressButton(page, 'Reschedule');
-  await pickDate(page, 'Date', '2027-06-08');
+  await pickDate(page, 'Date', '2027-06-11');
   await captureScreen(page, 'appointment-reschedule');
 });

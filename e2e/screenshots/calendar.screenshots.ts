@@ -6,7 +6,7 @@ import {
   pickTime,
 } from '../support/calendarActions';
 import { test } from '../support/fixtures';
-import { fillCalendarMonth } from './calendarMonth';
+import { enableConsent, fillCalendarMonth } from './calendarMonth';
 import { captureLoadStates, captureScreen } from './capture';
 
 test('month, agenda and blocks', async ({
@@ -52,9 +52,7 @@ test('long name, 12-hour clock and consent', async ({
   await artist.api.request('patch', '/profile', {
     body: { clockFormat: 'h12' },
   });
-  await artist.api.request('put', '/consent-form', {
-    body: { isEnabled: true, text: 'I agree to be tattooed.', questions: [] },
-  });
+  await enableConsent(artist);
   await openSignedInApp();
   await openCalendarDay(page, 'Friday 11');
   await findText(page, 'Priya Nair').waitFor();

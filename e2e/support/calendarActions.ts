@@ -46,10 +46,11 @@ async function pickInSheet(
   choices: Locator[],
 ): Promise<void> {
   await pressButton(page, new RegExp(`^${fieldLabel}`));
+  const sheet = page.getByRole('dialog');
   for (const choice of choices) {
-    await choice.click();
+    await sheet.locator(choice).click();
   }
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(sheet).toHaveCount(0);
 }
 
 /** `date` is YYYY-MM-DD, in the month that the picker opens on. */

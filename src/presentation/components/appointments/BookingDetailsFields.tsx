@@ -7,7 +7,7 @@ import { Columns } from '../common/Columns';
 import { NumberSheet } from '../common/NumberSheet';
 import { PickerField } from '../common/PickerField';
 import { TextField } from '../common/TextField';
-import { PLANNED_COUNT_SETTING } from './plannedCountSetting';
+import { createPlannedCountSetting } from './plannedCountSetting';
 
 /** Edits the idea, placement and planned appointment count in the surrounding form. */
 export function BookingDetailsFields() {
@@ -39,7 +39,7 @@ export function BookingDetailsFields() {
           valueText={String(values.plannedAppointmentCount)}
           renderSheet={onClose => (
             <NumberSheet
-              setting={PLANNED_COUNT_SETTING}
+              setting={createPlannedCountSetting()}
               value={values.plannedAppointmentCount}
               onSelect={count =>
                 setFieldValue('plannedAppointmentCount', count)

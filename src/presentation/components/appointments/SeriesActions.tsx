@@ -12,7 +12,7 @@ import { useUpdateRequestMutation } from '../../queries/request';
 import { Button } from '../common/Button';
 import { MenuSheet } from '../common/MenuSheet';
 import { NumberSheet } from '../common/NumberSheet';
-import { PLANNED_COUNT_SETTING } from './plannedCountSetting';
+import { createPlannedCountSetting } from './plannedCountSetting';
 
 /** Adds an appointment to a confirmed request, and edits its planned appointment count. */
 export function SeriesActions({
@@ -24,6 +24,10 @@ export function SeriesActions({
   const { id: requestId, allowedActions, plannedAppointmentCount } = request;
   const updateRequest = useUpdateRequestMutation(requestId);
   const [openSheet, setOpenSheet] = useState<'addition' | 'plannedCount'>();
+  const highestOrdinal = Math.max(
+    1,
+    ...request.appointments.map(({ ordinal }) => ordinal),
+  );
   const closeSheet = () => setOpenSheet(undefined);
   const openSetAppointment = () =>
     navigation.navigate('SetAppointment', { requestId });
@@ -66,7 +70,7 @@ export function SeriesActions({
       )}
       {openSheet === 'plannedCount' && (
         <NumberSheet
-          setting={PLANNED_COUNT_SETTING}
+          setting={createPlannedCountSetting(highestOrdinal)}
           value={plannedAppointmentCount}
           onSelect={count =>
             updateRequest.mutate({ plannedAppointmentCount: count })

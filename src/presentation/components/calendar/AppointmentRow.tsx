@@ -32,7 +32,12 @@ export function AppointmentRow({ appointment, date }: Props) {
 
   return (
     <Card
-      onPress={() => navigation.navigate('RequestDetail', { requestId })}
+      onPress={() =>
+        navigation.navigate('RequestDetail', {
+          requestId,
+          appointmentId: appointment.id,
+        })
+      }
       style={styles.row}
     >
       <TimeColumn period={appointment} date={date} isMuted={isNoShow} />

@@ -50,7 +50,10 @@ export function CancelAppointmentScreen({
               <AppointmentSummary appointment={appointment} />
               <Notice message={t('appointments.cancellation.explanation')} />
               {isClientReachable ? (
-                <ClientMessageFields requestId={appointment.requestId} />
+                <ClientMessageFields
+                  requestId={appointment.requestId}
+                  hint={t('appointments.cancellation.messageHint')}
+                />
               ) : (
                 <UnreachableClientNotice />
               )}

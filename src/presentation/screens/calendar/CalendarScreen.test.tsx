@@ -58,14 +58,17 @@ it('does not show a signed client as ready while the deposit is due', async () =
   expect(screen.queryByText('Ready')).toBeNull();
 });
 
-it('opens the request of an appointment', async () => {
+it('opens the request on the pressed appointment', async () => {
   stubSchedule(app.server, { appointments: [buildAppointment()] });
   await openMonday();
 
   fireEvent.press(screen.getByText('Maya Okafor'));
 
   expect(app.navigations).toMatchObject([
-    { name: 'RequestDetail', params: { requestId: 'request-1' } },
+    {
+      name: 'RequestDetail',
+      params: { requestId: 'request-1', appointmentId: 'appointment-1' },
+    },
   ]);
 });
 

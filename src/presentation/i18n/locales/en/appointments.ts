@@ -41,6 +41,7 @@ export const appointments = {
   cancellation: {
     explanation:
       'Only this appointment is cancelled. Its reminders stop and the time is free again. The booking stays open for a new date.',
+    messageHint: '{date} and {time} are filled in when it’s sent.',
     done: 'Appointment cancelled',
   },
   reschedule: {
