@@ -75,7 +75,11 @@ export function ClientMessageFields({
       {values.notifyClient && (
         <>
           {isTemplate ? (
-            <TemplateField name="message" label={label} />
+            <TemplateField
+              name="message"
+              label={label}
+              placeholderNames={['client_name', 'artist_name']}
+            />
           ) : (
             <TextField name="message" label={label} hint={hint} multiline />
           )}

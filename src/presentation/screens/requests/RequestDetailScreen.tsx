@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { listRequestPhotos } from '../../../domain/requestContent';
 import { AppointmentSection } from '../../components/appointments/AppointmentSection';
+import { OfferCard } from '../../components/chat/OfferCard';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Screen } from '../../components/common/Screen';
 import { BillingSection } from '../../components/deposits/BillingSection';
-import { OpenOfferCard } from '../../components/offers/OpenOfferCard';
 import { HealedPhotoSection } from '../../components/portfolio/HealedPhotoSection';
 import { ClientSection } from '../../components/requests/ClientSection';
 import { HistorySection } from '../../components/requests/HistorySection';
@@ -48,7 +48,7 @@ export function RequestDetailScreen({ route }: RouteProps<'RequestDetail'>) {
         >
           <ScrollContent refreshControl={refreshControl}>
             <StageBar request={request} />
-            {request.openOffer && <OpenOfferCard offer={request.openOffer} />}
+            {request.openOffer && <OfferCard offer={request.openOffer} />}
             <AppointmentSection
               request={request}
               appointmentId={appointmentId}

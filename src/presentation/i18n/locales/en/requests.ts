@@ -132,12 +132,6 @@ export const requests = {
     reason: 'Reason',
     reasonHint: 'Only you can see this.',
   },
-  openOffer: {
-    title: 'Slots offered · {{duration}}',
-    rescheduleTitle: 'New dates offered · {{duration}}',
-    expiry: 'Expires {{time}}',
-    withdraw: 'Withdraw',
-  },
   withdrawal: {
     title: 'Withdraw this offer?',
     message: 'Its link will stop working. Your client won’t get a message.',
