@@ -139,6 +139,17 @@ it('downloads the photos of an appointment in the coming week', async () => {
   );
 });
 
+it('stores the scheduled sends of an appointment in the coming week', async () => {
+  stubAppointmentToday('Jonas Weber');
+  app.server.stub('get', '/appointments/{id}/scheduled-sends', { items: [] });
+
+  await populateCache('"scheduledSends"');
+
+  expect(
+    app.server.listCalls('get', '/appointments/{id}/scheduled-sends'),
+  ).toMatchObject([{ path: { id: 'appointment-1' } }]);
+});
+
 it('shows the cached list before any network answer', async () => {
   await populateCache('Maya Okafor');
   app.server.stub('post', '/auth/refresh', () => new Promise(() => {}));

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '../../data/api/ApiClient';
 import { listRequestPhotos } from '../../domain/requestContent';
 import { getTabStatuses, REQUEST_TABS } from '../../domain/requestTabs';
+import { getScheduledSendsQueryOptions } from './automations';
 import { getChatsQueryOptions } from './chats';
 import { getMessagesQueryOptions } from './messages';
 import { flattenPages } from './pagination';
@@ -41,7 +42,7 @@ export async function prefetchLists(
   );
 }
 
-/** Caches the detail and thread of a request. Resolves with the URLs of their images. */
+/** Caches the detail, thread and scheduled sends of a request. Resolves with the URLs of their images. */
 export async function prefetchRequest(
   queryClient: QueryClient,
   api: ApiClient,
@@ -54,6 +55,14 @@ export async function prefetchRequest(
     queryClient.prefetchInfiniteQuery({ ...threadOptions, staleTime }),
   ]);
   const request = queryClient.getQueryData(detailOptions.queryKey);
+  request?.appointments
+    .filter(appointment => appointment.status === 'scheduled')
+    .forEach(appointment =>
+      queryClient.prefetchQuery({
+        ...getScheduledSendsQueryOptions(api, appointment),
+        staleTime,
+      }),
+    );
   return listImageUrls([
     ...(request ? listRequestPhotos(request) : []),
     ...flattenPages(queryClient.getQueryData(threadOptions.queryKey)),
