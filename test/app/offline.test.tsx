@@ -57,6 +57,7 @@ function stubAppointmentToday(clientName: string): void {
     buildRequest({
       id: 'request-2',
       status: 'confirmed',
+      appointments: [appointment],
       answers: [
         buildAnswer({ displayValue: 'A scar on the left wrist' }),
         buildAnswer({
