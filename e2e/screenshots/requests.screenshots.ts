@@ -132,6 +132,7 @@ test('request detail in later stages', async ({
   await captureScreen(page, 'offer-slot-new-dates');
   await pressButton(page, 'Back');
   await chooseRequestAction(page, 'Mark completed');
+  await page.getByRole('alertdialog').waitFor();
   await captureScreen(page, 'request-detail-complete');
 });
 
