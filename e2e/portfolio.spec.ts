@@ -26,7 +26,7 @@ async function listPublicCaptions(clientPage: Page, artist: Artist) {
   return Promise.all(images.map(image => image.getAttribute('alt')));
 }
 
-test('uploaded photos reach the public page with their captions', async ({
+test('uploaded photos reach the public page with caption, style and placement', async ({
   page,
   clientPage,
   artist,
@@ -41,11 +41,13 @@ test('uploaded photos reach the public page with their captions', async ({
   ]);
   await pressButton(page, 'Photo 1');
   await page.getByLabel('Caption').fill('Luna moth');
+  await page.getByLabel('Style').fill('Fine line');
+  await page.getByRole('checkbox', { name: 'Ribs' }).click();
   await pressButton(page, 'Save');
 
   await expect(page.getByRole('button', { name: 'Luna moth' })).toBeVisible();
   expect(await listPublicCaptions(clientPage, artist)).toEqual([
-    'Luna moth',
+    'Luna moth · Fine line · Ribs',
     'Tattoo',
   ]);
 });

@@ -37,6 +37,17 @@ test.beforeEach(async ({ page, artist }) => {
   await page.goto(`${artist.publicUrl}/book`);
 });
 
+test('resubmitting hides the previous validation alert', async ({ page }) => {
+  await pressButton(page, 'Send request');
+  await expect(page.getByRole('alert')).toContainText('Not sent yet');
+  await fillRequestForm(page);
+  await page.context().setOffline(true);
+
+  await pressButton(page, 'Send request');
+
+  await expect(page.getByRole('alert')).toHaveText([/That didn’t send/]);
+});
+
 test.describe('without JavaScript', () => {
   test.use({ javaScriptEnabled: false });
 
@@ -124,13 +135,11 @@ test.describe('photos', () => {
   });
 
   test('an undecodable file is refused by name', async ({ page }) => {
-    await page
-      .getByLabel(PHOTO_FIELD_LABEL)
-      .setInputFiles({
-        name: 'sketch.pdf',
-        mimeType: 'application/pdf',
-        buffer: Buffer.from('%PDF-1.7'),
-      });
+    await page.getByLabel(PHOTO_FIELD_LABEL).setInputFiles({
+      name: 'sketch.pdf',
+      mimeType: 'application/pdf',
+      buffer: Buffer.from('%PDF-1.7'),
+    });
 
     await expect(page.getByRole('status')).toContainText('sketch.pdf');
     await expect(findPreviews(page)).toHaveCount(0);

@@ -120,7 +120,7 @@ func (h *Handler) loadProfileData(ctx context.Context, owner model.Artist, isInt
 	images := make([]imageView, len(items))
 	for index, item := range items {
 		images[index] = buildImageView(h.Media.BuildPublicURLs(item.ImageID))
-		images[index].Caption = item.Caption
+		images[index].Caption = joinDetails(item.Caption, item.StyleTag, item.Placement)
 	}
 	visibleCount := min(len(images), visiblePortfolioCount)
 	data := profileData{

@@ -20,7 +20,7 @@ export function PreviewFaqRow({ question, answer }: Schema<'Faq'>) {
         <AppText variant="bodyStrong" style={styles.question}>
           {question}
         </AppText>
-        <Icon glyph={isExpanded ? Minus : Plus} size={18} />
+        <Icon glyph={isExpanded ? Minus : Plus} color="gold" size={18} />
       </Touchable>
       {isExpanded && (
         <AppText color="textSecondary" style={styles.answer}>

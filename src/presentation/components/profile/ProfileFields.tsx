@@ -3,6 +3,7 @@ import type { TextInput } from 'react-native';
 import { t } from '../../i18n';
 import { TextField } from '../common/TextField';
 import { FaqFields } from './FaqFields';
+import { cityInputProps, displayNameInputProps } from './profileInputProps';
 import { StyleTagFields } from './StyleTagFields';
 
 /** The fields of a form whose values are `ProfileValues`. */
@@ -15,9 +16,7 @@ export function ProfileFields() {
       <TextField
         name="displayName"
         label={t('profile.displayName')}
-        autoCapitalize="words"
-        autoComplete="name"
-        autoCorrect={false}
+        {...displayNameInputProps}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => cityRef.current?.focus()}
@@ -26,9 +25,7 @@ export function ProfileFields() {
         ref={cityRef}
         name="city"
         label={t('profile.city')}
-        autoCapitalize="words"
-        autoComplete="postal-address-locality"
-        textContentType="addressCity"
+        {...cityInputProps}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => bioRef.current?.focus()}

@@ -53,7 +53,9 @@ function showResponse(form, request) {
 function uploadForm(form) {
   const progress = form.querySelector('progress');
   progress.hidden = false;
-  form.querySelector('[data-upload-error]').hidden = true;
+  form.querySelectorAll('.alert').forEach(alert => {
+    alert.hidden = true;
+  });
 
   const request = new XMLHttpRequest();
   request.upload.addEventListener('progress', event => {
