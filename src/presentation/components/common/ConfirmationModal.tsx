@@ -1,4 +1,4 @@
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { t } from '../../i18n';
 import {
@@ -12,6 +12,7 @@ import { Button } from './Button';
 /** Shows the question of `requestConfirmation`. It is not a native modal, so it cannot collide with one. */
 export function ConfirmationModal() {
   const pending = useConfirmationStore(state => state.pending);
+  const { width, height } = useWindowDimensions();
   if (!pending) {
     return null;
   }
@@ -21,6 +22,8 @@ export function ConfirmationModal() {
     <Modal
       isVisible
       coverScreen={false}
+      deviceWidth={width}
+      deviceHeight={height}
       animationIn="fadeIn"
       animationInTiming={150}
       onModalWillShow={Keyboard.dismiss}
