@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { buildQuestions } from '../test/factories/form';
 import { findText, openTab, pressButton } from './support/appActions';
 import { type Artist, CLIENT_EMAIL, getArtworkPath } from './support/Artist';
 import { expect, test } from './support/fixtures';
@@ -70,6 +71,21 @@ test('a dragged question takes its new position on the public form', async ({
   await expect(clientPage.locator('form')).toContainText(
     /Describe your idea.*Reference images.*Placement.*Size in cm/s,
   );
+});
+
+test('a tap on a drag handle leaves the list usable', async ({
+  page,
+  openSignedInApp,
+}) => {
+  await openSignedInApp();
+  await openFormBuilder(page);
+  await page.getByLabel('Drag to move Placement').click();
+
+  await pressButton(page, /^Size in cm/);
+
+  await expect(
+    page.getByRole('heading', { name: 'Edit question' }),
+  ).toBeVisible();
 });
 
 test('a predefined question reaches the public form', async ({
@@ -152,6 +168,24 @@ test('answers to all eight question types show in Request Detail', async ({
   ).toBeVisible();
 });
 
+test('the builder scrolls to an added question', async ({
+  page,
+  artist,
+  openSignedInApp,
+}) => {
+  await artist.api.request('post', '/form-versions', {
+    body: { questions: buildQuestions(20) },
+  });
+  await openSignedInApp();
+  await openFormBuilder(page);
+
+  await addCustomQuestion(page, STYLE_QUESTION);
+
+  await expect(
+    page.getByRole('button', { name: /^Which style/ }),
+  ).toBeInViewport({ ratio: 0.9 });
+});
+
 test('an old request keeps a question that the form has lost', async ({
   page,
   clientPage,
@@ -170,7 +204,7 @@ test('an old request keeps a question that the form has lost', async ({
   await pressButton(page, /^Which style/);
   await pressButton(page, 'Remove question');
   await page
-    .getByRole('dialog')
+    .getByRole('alertdialog')
     .getByRole('button', { name: 'Remove question' })
     .click();
   await saveForm(page);

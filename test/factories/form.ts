@@ -63,6 +63,20 @@ export function buildConsentForm(
   };
 }
 
+export function buildHealthAnswer(
+  overrides: Partial<Schema<'Answer'>> = {},
+): Schema<'Answer'> {
+  return {
+    questionId: 'question-0',
+    label: 'Any allergies?',
+    type: 'shortText',
+    displayValue: 'Latex',
+    fileUrls: [],
+    thumbnailUrls: [],
+    ...overrides,
+  };
+}
+
 export function buildConsentRecord(
   overrides: Partial<Schema<'ConsentRecord'>> = {},
 ): Schema<'ConsentRecord'> {
@@ -77,16 +91,7 @@ export function buildConsentRecord(
     version: 1,
     text: 'I agree to be tattooed.',
     signaturePath: '',
-    answers: [
-      {
-        questionId: 'question-0',
-        label: 'Any allergies?',
-        type: 'shortText',
-        displayValue: 'Latex',
-        fileUrls: [],
-        thumbnailUrls: [],
-      },
-    ],
+    answers: [buildHealthAnswer()],
     ...overrides,
   };
 }

@@ -54,7 +54,7 @@ func Load(ctx context.Context, replica *app.App, businessClock Clock) error {
 	s.addBookings()
 	s.addConversations()
 	s.addNewRequests()
-	s.addStep(s.subtractHours(5), s.markNotificationsRead)
+	s.addStep(s.subtractHours(1.5), s.markNotificationsRead)
 	s.addStep(s.now, replica.RunJobsOnce)
 	s.addStep(s.now, s.activateAccount)
 	if err := s.runSteps(ctx); err != nil {

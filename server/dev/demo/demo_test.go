@@ -164,3 +164,14 @@ func TestLoad_RefusesTheHandleOfAnotherArtist(t *testing.T) {
 	require.ErrorIs(t, err, artist.ErrHandleInUse)
 	assert.Equal(t, 1, countRows(t, server, "users"))
 }
+
+func TestEraseIncompleteData_DeletesTheAccountOfAKilledLoad(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	server.CreateArtist()
+	require.NoError(t, server.DB.Exec("UPDATE users SET email = ?", "demo-staging@example.com").Error)
+
+	require.NoError(t, demo.EraseIncompleteData(t.Context(), server.DB))
+
+	assert.Zero(t, countRows(t, server, "artists"))
+}

@@ -25,6 +25,8 @@ var flashDesigns = []struct {
 	{"dagger", portfolio.FlashInput{Title: "Dagger and dahlia", SizeCm: 16, PriceMinor: 320_00, DurationMin: 150}},
 	{"lotus", portfolio.FlashInput{Title: "Moon lotus", SizeCm: 9, PriceMinor: 180_00, DurationMin: 90, IsRepeatable: true}},
 	{"mountains", portfolio.FlashInput{Title: "Three peaks", SizeCm: 8, PriceMinor: 160_00, DurationMin: 60, IsRepeatable: true}},
+	{"moth", portfolio.FlashInput{Title: "Night flyer", SizeCm: 13, PriceMinor: 300_00, DurationMin: 120}},
+	{"daisies", portfolio.FlashInput{Title: "Meadow", SizeCm: 11, PriceMinor: 240_00, DurationMin: 120, IsRepeatable: true}},
 	{"sun", portfolio.FlashInput{Title: "Eclipse", SizeCm: 12, PriceMinor: 280_00, DurationMin: 120}},
 }
 

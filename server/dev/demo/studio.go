@@ -14,6 +14,7 @@ import (
 	"needlebook/server/internal/database"
 	"needlebook/server/internal/form"
 	"needlebook/server/internal/model"
+	"needlebook/server/internal/wallclock"
 )
 
 const policies = `You must be 18 or over and bring photo ID.
@@ -48,6 +49,9 @@ func (s *script) addStudio() {
 		s.enableConsentForm,
 		s.createReplyTemplates,
 	)
+	if s.now.Weekday() == time.Sunday {
+		s.addSetupSteps(s.openToday)
+	}
 	s.addPortfolio()
 	s.addBlock("Supply delivery", s.resolveWorkday(0, 12), s.resolveWorkday(0, 13))
 	s.addBlock("Drawing time", s.resolveWorkday(7, 10), s.resolveWorkday(7, 13))
@@ -96,6 +100,20 @@ func (s *script) completeProfile(ctx context.Context, avatarID uuid.UUID) error 
 		PaymentInstructions: new("Bank transfer to Ink Lab, IBAN DE00 0000 0000 0000 0000 00, with your name as the reference."),
 	})
 	s.artist = profile.Artist
+	return err
+}
+
+// openToday gives today the hours of a weekday, so that its appointments are within them.
+func (s *script) openToday(ctx context.Context) error {
+	settings, err := s.Availability.GetSettings(ctx, s.artist.ID)
+	if err != nil {
+		return err
+	}
+	today, _ := wallclock.SplitInstant(s.now, s.now.Location())
+	_, err = s.Availability.UpdateSettings(ctx, s.artist.ID, availability.SettingsInput{
+		Rules: settings.Rules, GranularityMin: settings.GranularityMin, MinNoticeDays: settings.MinNoticeDays, HorizonDays: settings.HorizonDays,
+		DateOverrides: &[]model.DateOverride{{Date: today, OpeningHours: settings.Rules[0].OpeningHours}},
+	})
 	return err
 }
 

@@ -18,6 +18,10 @@ import { Toggle } from '../common/Toggle';
 import { OptionListField } from './OptionListField';
 import { QuestionPreview } from './QuestionPreview';
 
+const SAMPLE_OPTIONS = [1, 2].map(position =>
+  t('forms.options.option', { position }),
+);
+
 /** The fields of the question in the surrounding form. A predefined question keeps its type. */
 export function QuestionFields({ purpose }: { purpose: FormPurpose }) {
   const { values, errors, initialValues, setFieldValue } =
@@ -71,6 +75,8 @@ export function QuestionFields({ purpose }: { purpose: FormPurpose }) {
             question={{
               ...question,
               label: question.label || t('forms.question.untitled'),
+              options:
+                question.options.length > 0 ? question.options : SAMPLE_OPTIONS,
             }}
           />
         </Card>

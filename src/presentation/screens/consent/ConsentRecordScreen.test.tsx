@@ -1,7 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildProfile } from '../../../../test/factories/account';
-import { buildConsentRecord } from '../../../../test/factories/form';
+import {
+  buildConsentRecord,
+  buildHealthAnswer,
+} from '../../../../test/factories/form';
 import { setUpTestApp } from '../../../../test/TestApp';
 import type { Schema } from '../../../domain/schema';
 import { ConsentRecordScreen } from './ConsentRecordScreen';
@@ -22,6 +25,18 @@ it('shows what the client answered and signed', async () => {
   expect(screen.getByText('Latex')).toBeOnTheScreen();
   expect(screen.getByText('I agree to be tattooed.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Signature of Maya Okafor')).toBeOnTheScreen();
+});
+
+it('warns of a question that was answered yes', async () => {
+  const answer = buildHealthAnswer({
+    type: 'yesNo',
+    value: true,
+    displayValue: 'Yes',
+  });
+
+  await openRecord({ answers: [answer] });
+
+  expect(screen.getByText('Answered yes')).toBeOnTheScreen();
 });
 
 it('keeps the date of birth in a time zone west of UTC', async () => {

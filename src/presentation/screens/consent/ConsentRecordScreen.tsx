@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Printer from 'lucide-react-native/icons/printer';
 import type { Schema } from '../../../domain/schema';
 import { AppText } from '../../components/common/AppText';
@@ -80,6 +81,9 @@ function IdentityCard({ record }: Props) {
 function ConsentRecord({ record, savedAt }: Props & { savedAt: number }) {
   const clock = useWallClock();
   const printRecord = usePrintConsentRecordMutation(record.id);
+  const affirmedQuestions = record.answers
+    .filter(answer => answer.value === true)
+    .map(answer => answer.label);
 
   return (
     <Screen
@@ -120,6 +124,14 @@ function ConsentRecord({ record, savedAt }: Props & { savedAt: number }) {
             message={t('consent.record.erasureMessage')}
           />
         ) : null}
+        {affirmedQuestions.length > 0 && (
+          <Notice
+            isWarning
+            icon={HeartPulse}
+            title={t('consent.record.affirmedQuestions')}
+            message={affirmedQuestions.join('\n')}
+          />
+        )}
         <IdentityCard record={record} />
         {record.answers.length > 0 && (
           <Section title={t('consent.record.answers')}>

@@ -5,6 +5,7 @@ import {
   buildQuestion,
   buildQuestions,
 } from '../../../../test/factories/form';
+import { pressButton } from '../../../../test/formActions';
 import { PREVIOUS_SCREEN_TEXT, setUpTestApp } from '../../../../test/TestApp';
 import { storeFormDraft, useFormDraftStore } from '../../store/formDraftStore';
 import { FormBuilderScreen } from './FormBuilderScreen';
@@ -27,10 +28,6 @@ async function openBuilder(questions = [size, coverUp]) {
   await screen.findByText('Name and contact are always asked');
 }
 
-function pressButton(name: string): void {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 function moveSizeQuestion(actionName: 'moveUp' | 'moveDown'): void {
   fireEvent(
     screen.getByRole('button', { name: /^Size in cm/ }),
@@ -50,7 +47,7 @@ it('saves the order that an accessibility action has set', async () => {
   await openBuilder();
   moveSizeQuestion('moveDown');
 
-  pressButton('Save form');
+  await pressButton('Save form');
 
   await screen.findByText(/^Form saved/);
   expect(app.server.listCalls('post', '/form-versions')[0]?.body).toEqual({
@@ -69,7 +66,7 @@ it('has nothing to save after a change is undone', async () => {
 
 it('adds a predefined question and stops offering it', async () => {
   await openBuilder([coverUp]);
-  pressButton('Add predefined');
+  await pressButton('Add predefined');
 
   fireEvent.press(await screen.findByText('Budget'));
 
@@ -95,7 +92,7 @@ it('keeps the draft when saving fails', async () => {
   moveSizeQuestion('moveDown');
   app.server.isDown = true;
 
-  pressButton('Save form');
+  await pressButton('Save form');
 
   await screen.findByText('Offline');
   expect(screen.getByText('Unsaved changes')).toBeOnTheScreen();
@@ -106,7 +103,7 @@ it('previews the unsaved draft', async () => {
   storeFormDraft(draft);
   await openBuilder();
 
-  pressButton('Preview');
+  await pressButton('Preview');
 
   expect(app.navigations).toMatchObject([
     { name: 'FormPreview', params: { draft } },
@@ -116,7 +113,7 @@ it('previews the unsaved draft', async () => {
 it('erases the draft when the artist discards it on leaving', async () => {
   await openBuilder();
   moveSizeQuestion('moveDown');
-  pressButton('Back');
+  await pressButton('Back');
 
   fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));
 

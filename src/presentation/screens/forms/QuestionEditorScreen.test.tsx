@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import {
   buildFormDraft,
   buildQuestion,
@@ -102,9 +102,9 @@ it('removes a question after confirmation', async () => {
   const draft = buildFormDraft(buildQuestions(2));
   await openEditor(draft, draft.questions[0]);
   fireEvent.press(screen.getByText('Remove question'));
-  await screen.findByText('Remove this question?');
+  const dialog = await screen.findByLabelText('Remove this question?');
 
-  fireEvent.press(screen.getAllByText('Remove question').at(-1));
+  fireEvent.press(within(dialog).getByText('Remove question'));
 
   expect(await waitForStoredQuestions()).toMatchObject([
     { label: 'Question 2' },

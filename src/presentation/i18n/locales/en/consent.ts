@@ -38,6 +38,7 @@ export const consent = {
     underage: 'Under 18',
     underageMessage:
       'By this date of birth, they were under 18 on the day they signed.',
+    affirmedQuestions: 'Answered yes',
     dateOfBirth: 'Date of birth',
     idChecked: 'ID checked',
     idCheckedHint: 'Their photo ID matches this name and date',
