@@ -48,7 +48,7 @@ func TestLoad_BuildsTheSameMonthAtAnyTime(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
 			server, owner := loadDemo(t, now)
-			checks := monthChecks{server: server, owner: owner, now: testserver.ParseTime(now)}
+			checks := monthChecks{server: server, owner: owner, now: testserver.ParseTime(now).In(owner.Timezone.Location)}
 
 			t.Run("clock is restored", checks.checkClock)
 			t.Run("test login signs in", checks.checkTestLogin)
@@ -89,7 +89,7 @@ func (m monthChecks) checkRequestCounts(t *testing.T) {
 }
 
 func (m monthChecks) checkToday(t *testing.T) {
-	midnight := time.Date(m.now.Year(), m.now.Month(), m.now.Day(), 0, 0, 0, 0, m.owner.Timezone.Location)
+	midnight := time.Date(m.now.Year(), m.now.Month(), m.now.Day(), 0, 0, 0, 0, m.now.Location())
 
 	appointments, err := m.server.Services.Bookings.ListAppointments(t.Context(), m.owner.ID, midnight, midnight.AddDate(0, 0, 1))
 

@@ -20,7 +20,7 @@ function enterChoiceQuestion(options: string[]): void {
   fireEvent.changeText(screen.getByLabelText('Question'), ' Which style? ');
   fireEvent.press(screen.getByRole('radio', { name: 'Single choice' }));
   options.forEach((option, index) => {
-    const input = screen.getByLabelText(`Option ${index + 1}`);
+    const input = screen.getByPlaceholderText(`Option ${index + 1}`);
     fireEvent.changeText(input, option);
     fireEvent(input, 'submitEditing');
   });
