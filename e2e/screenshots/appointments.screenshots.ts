@@ -8,12 +8,13 @@ import {
 } from '../support/calendarActions';
 import { test } from '../support/fixtures';
 import { chooseRequestAction, openRequest } from '../support/requestActions';
-import { enableConsent, fillCalendarMonth } from './calendarMonth';
+import { enableConsentForm } from '../support/publicPageStates/bookingData';
+import { fillCalendarMonth } from './calendarMonth';
 import { captureScreen } from './capture';
 
 test.beforeEach(async ({ artist, openSignedInApp }) => {
   await fillCalendarMonth(artist);
-  await enableConsent(artist);
+  await enableConsentForm(artist);
   await artist.submitRequest({ name: 'Noor Haddad' });
   await openSignedInApp();
 });

@@ -6,7 +6,8 @@ import {
   pickTime,
 } from '../support/calendarActions';
 import { test } from '../support/fixtures';
-import { enableConsent, fillCalendarMonth } from './calendarMonth';
+import { enableConsentForm } from '../support/publicPageStates/bookingData';
+import { fillCalendarMonth } from './calendarMonth';
 import { captureLoadStates, captureScreen } from './capture';
 
 test('month, agenda and blocks', async ({
@@ -52,7 +53,7 @@ test('long name, 12-hour clock and consent', async ({
   await artist.api.request('patch', '/profile', {
     body: { clockFormat: 'h12' },
   });
-  await enableConsent(artist);
+  await enableConsentForm(artist);
   await openSignedInApp();
   await openCalendarDay(page, 'Friday 11');
   await findText(page, 'Priya Nair').waitFor();

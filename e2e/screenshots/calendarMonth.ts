@@ -77,9 +77,3 @@ export async function fillCalendarMonth(artist: Artist): Promise<void> {
     note: 'Guest spot in Lisbon',
   });
 }
-
-export async function enableConsent(artist: Artist): Promise<void> {
-  await artist.api.request('put', '/consent-form', {
-    body: { isEnabled: true, text: 'I agree to be tattooed.', questions: [] },
-  });
-}
