@@ -20,10 +20,15 @@ export type CalendarRoutes = {
   BlockEditor: { date: LocalDate; block?: Schema<'Block'> };
   CalendarFeed: undefined;
   CancelAppointment: AppointmentParams;
-  NewBooking: { clientId?: string; date?: LocalDate; isWalkIn?: boolean };
+  NewBooking: {
+    clientId?: string;
+    date?: LocalDate;
+    kind?: Schema<'AppointmentKind'>;
+    isWalkIn?: boolean;
+  };
   Reschedule: AppointmentParams;
   /** Confirms an open request, or adds an appointment to a confirmed one. */
-  SetAppointment: { requestId: string };
+  SetAppointment: { requestId: string; kind?: Schema<'AppointmentKind'> };
 };
 
 export const calendarScreens = (

@@ -30,7 +30,7 @@ export interface ManualBookingValues extends PricingValues {
 export function getManualBookingValues(
   presetValues: Pick<
     ManualBookingValues,
-    'clientId' | 'startAt' | 'durationMin'
+    'clientId' | 'startAt' | 'durationMin' | 'kind'
   >,
 ): ManualBookingValues {
   return {
@@ -38,7 +38,6 @@ export function getManualBookingValues(
     ...getPricingValues(),
     client: getClientContactValues(),
     notifyClient: true,
-    kind: 'tattoo',
     idea: '',
     placement: '',
     plannedAppointmentCount: 1,

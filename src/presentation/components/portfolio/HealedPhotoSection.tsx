@@ -23,8 +23,14 @@ export function HealedPhotoSection({
 
   const bookTouchUp = () =>
     request.allowedActions.includes('addAppointment')
-      ? navigation.navigate('SetAppointment', { requestId: request.id })
-      : navigation.navigate('NewBooking', { clientId: request.clientId });
+      ? navigation.navigate('SetAppointment', {
+          kind: 'touchUp',
+          requestId: request.id,
+        })
+      : navigation.navigate('NewBooking', {
+          kind: 'touchUp',
+          clientId: request.clientId,
+        });
 
   return (
     <Section title={t('portfolio.healed.title')}>

@@ -51,6 +51,12 @@ it('books an existing client by ID alone', async () => {
   expect(actual).not.toHaveProperty('client');
 });
 
+it('starts with the kind of the route', async () => {
+  app.renderScreen('NewBooking', NewBookingScreen, { kind: 'touchUp' });
+
+  expect(await screen.findByLabelText('Touch-up')).toBeChecked();
+});
+
 it('turns off messaging', async () => {
   await enterNewClient('Lena Fischer');
 

@@ -98,7 +98,12 @@ function BookingEditor({
 
 export function NewBookingScreen({ route }: RouteProps<'NewBooking'>) {
   const clock = useWallClock();
-  const { clientId = '', date = clock.getToday(), isWalkIn } = route.params;
+  const {
+    clientId = '',
+    date = clock.getToday(),
+    kind = 'tattoo',
+    isWalkIn,
+  } = route.params;
   const durationMin = isWalkIn ? WALK_IN_DURATION_MIN : DEFAULT_DURATION_MIN;
 
   return (
@@ -111,6 +116,7 @@ export function NewBookingScreen({ route }: RouteProps<'NewBooking'>) {
         <BookingEditor
           initialValues={getManualBookingValues({
             clientId,
+            kind,
             startAt: isWalkIn ? getCurrentMinute() : startAt,
             durationMin,
           })}

@@ -54,9 +54,14 @@ function getDefaultDate(
 interface EditorProps {
   request: Schema<'BookingRequest'>;
   suggestedStartAt: string;
+  initialKind?: Schema<'AppointmentKind'>;
 }
 
-function AppointmentEditor({ request, suggestedStartAt }: EditorProps) {
+function AppointmentEditor({
+  request,
+  suggestedStartAt,
+  initialKind,
+}: EditorProps) {
   const { allowedActions, billing, openOffer, suggestedDurationMin } = request;
   const clock = useWallClock();
   const [id] = useState(generateId);
@@ -92,7 +97,7 @@ function AppointmentEditor({ request, suggestedStartAt }: EditorProps) {
       initialValues={{
         startAt: offer?.starts[0] ?? suggestedStartAt,
         durationMin: suggestedDurationMin,
-        kind: offer?.kind ?? 'tattoo',
+        kind: initialKind ?? offer?.kind ?? 'tattoo',
         notifyClient: isReachable,
         ...getPricingValues(billing),
       }}
@@ -135,7 +140,11 @@ export function SetAppointmentScreen({ route }: RouteProps<'SetAppointment'>) {
           durationMin={request.suggestedDurationMin}
         >
           {startAt => (
-            <AppointmentEditor request={request} suggestedStartAt={startAt} />
+            <AppointmentEditor
+              request={request}
+              suggestedStartAt={startAt}
+              initialKind={route.params.kind}
+            />
           )}
         </SuggestedStartLoader>
       )}
