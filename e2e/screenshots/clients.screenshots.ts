@@ -1,6 +1,9 @@
+import assert from 'node:assert';
+import axios from 'axios';
 import type { Schema } from '../../src/domain/schema';
 import { fillVisibleField } from '../support/accountActions';
 import { findText, openTab, pressButton } from '../support/appActions';
+import { CLIENT_EMAIL } from '../support/Artist';
 import { test } from '../support/fixtures';
 import { MONDAY_AT_10 } from '../support/requestActions';
 import { captureLoadStates, captureScreen } from './capture';
@@ -44,6 +47,7 @@ test('client list and detail', async ({
   page,
   context,
   artist,
+  server,
   openSignedInApp,
 }) => {
   for (const body of CLIENTS) {
@@ -110,12 +114,27 @@ test('client list and detail', async ({
   await pressButton(page, 'Back');
   await findText(page, 'A small lotus').scrollIntoViewIfNeeded();
   await captureScreen(page, 'client-history');
+  await pressButton(page, 'New booking');
+  await pressButton(page, /^Maya Okafor/);
+  await findText(page, 'Choose a client').waitFor();
+  await captureScreen(page, 'client-picker');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
 
   await pressButton(page, 'More actions');
   await pressButton(page, 'Delete client');
   await page.getByRole('alertdialog').waitFor();
   await captureScreen(page, 'client-delete');
   await pressButton(page, 'Cancel');
+
+  const { unsubscribeUrl } = await server.waitForDelivery(
+    CLIENT_EMAIL,
+    /bookings/,
+  );
+  assert(unsubscribeUrl);
+  await axios.post(unsubscribeUrl, 'List-Unsubscribe=One-Click');
+  await findText(page, 'Opted out of messages').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'client-detail-opted-out');
 
   await context.setOffline(true);
   await findText(page, /^Offline$/).waitFor();

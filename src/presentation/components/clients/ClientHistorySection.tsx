@@ -1,20 +1,13 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { t } from '../../i18n';
-import { flattenPages } from '../../queries/pagination';
-import type { useRequestListQuery } from '../../queries/requestList';
+import type { ClientHistory } from '../../queries/clientHistory';
 import { Button } from '../common/Button';
 import { InlineQueryFallback } from '../common/InlineQueryFallback';
 import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
-import { RequestRow } from '../requests/RequestRow';
+import { ClientHistoryRow } from './ClientHistoryRow';
 
-export function ClientHistorySection({
-  query,
-}: {
-  query: ReturnType<typeof useRequestListQuery>;
-}) {
-  const requests = flattenPages(query.data);
-
+export function ClientHistorySection({ query, requests }: ClientHistory) {
   return (
     <Section title={t('clients.detail.history')}>
       {!query.data && <InlineQueryFallback query={query} />}
@@ -22,7 +15,7 @@ export function ClientHistorySection({
         <Notice icon={Calendar} message={t('clients.detail.emptyHistory')} />
       )}
       {requests.map(request => (
-        <RequestRow key={request.id} request={request} />
+        <ClientHistoryRow key={request.id} request={request} />
       ))}
       {query.hasNextPage && (
         <Button

@@ -62,6 +62,9 @@ export function ClientMenuButton({ client }: { client: Schema<'Client'> }) {
     }
   }
 
+  // The booking form recognises a denied client by contact only.
+  const isDenialUnavailable =
+    !isSubmissionDenied && !client.email && !client.whatsappNumber;
   const toggleSubmissionDenial = isSubmissionDenied
     ? allowSubmissions
     : confirmSubmissionDenial;
@@ -84,6 +87,10 @@ export function ClientMenuButton({ client }: { client: Schema<'Client'> }) {
               title: t(
                 `clients.submissionDenial.${isSubmissionDenied ? 'unblock' : 'block'}`,
               ),
+              subtitle: isDenialUnavailable
+                ? t('clients.submissionDenial.noContact')
+                : undefined,
+              isDisabled: isDenialUnavailable,
               needsConnection: true,
               onPress: () => toggleSubmissionDenial().catch(showError),
             },

@@ -74,24 +74,28 @@ export function BillingSection({
       <ListGroup>
         <FigureRow figures={listFigures(billing, isClosed)} />
         {hasDeposit && <DepositStatus key={requestId} request={request} />}
-        {isClosed && billing.paidMinor > 0 && (
-          <SettlementActions request={request} />
-        )}
         {billing.payments.map(payment => (
           <PaymentRow key={payment.id} payment={payment} />
         ))}
-        <ListRow
-          icon={Plus}
-          title={t(
-            billing.paidMinor > 0
-              ? 'deposits.billing.recordEntry'
-              : 'deposits.billing.recordPayment',
-          )}
-          needsConnection
-          onPress={() =>
-            navigation.navigate('RecordPayment', { requestId, kind: 'payment' })
-          }
-        />
+        {isClosed && billing.paidMinor > 0 ? (
+          <SettlementActions request={request} />
+        ) : (
+          <ListRow
+            icon={Plus}
+            title={t(
+              billing.paidMinor > 0
+                ? 'deposits.billing.recordEntry'
+                : 'deposits.billing.recordPayment',
+            )}
+            needsConnection
+            onPress={() =>
+              navigation.navigate('RecordPayment', {
+                requestId,
+                kind: 'payment',
+              })
+            }
+          />
+        )}
         {!isClosed && (
           <ListRow
             icon={Pencil}

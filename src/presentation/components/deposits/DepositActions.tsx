@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import BellRing from 'lucide-react-native/icons/bell-ring';
-import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { generateId } from '../../../domain/id';
@@ -18,8 +16,13 @@ import { Button } from '../common/Button';
 
 type Props = Pick<
   Schema<'Deposit'>,
-  'requestId' | 'clientName' | 'outstandingMinor' | 'currency' | 'canRemind'
-> & { canCancel: boolean };
+  | 'requestId'
+  | 'clientName'
+  | 'outstandingMinor'
+  | 'currency'
+  | 'canRemind'
+  | 'depositState'
+>;
 
 /** The actions on a due or overdue deposit. Key it by `outstandingMinor`: one mount records one payment. */
 export function DepositActions({
@@ -28,7 +31,7 @@ export function DepositActions({
   outstandingMinor,
   currency,
   canRemind,
-  canCancel,
+  depositState,
 }: Props) {
   const navigation = useNavigation();
   const [paymentId] = useState(generateId);
@@ -63,7 +66,6 @@ export function DepositActions({
     <View style={styles.actions}>
       <Button
         label={t('deposits.actions.markReceived')}
-        icon={Check}
         variant="secondary"
         isCompact
         isBusy={recordPayment.isPending}
@@ -73,7 +75,6 @@ export function DepositActions({
       />
       <Button
         label={t('deposits.actions.remind')}
-        icon={BellRing}
         variant="secondary"
         isCompact
         isBusy={sendReminder.isPending}
@@ -82,24 +83,23 @@ export function DepositActions({
         onPress={remindClient}
         style={styles.action}
       />
-      {canCancel && (
-        <Button
-          label={t('common.cancel')}
-          accessibilityLabel={t('deposits.actions.cancelBooking', textValues)}
-          variant="danger"
-          isCompact
-          needsConnection
-          onPress={() =>
-            navigation.navigate('CloseRequest', { requestId, to: 'cancelled' })
-          }
-          style={styles.action}
-        />
-      )}
+
+      <Button
+        label={t('common.cancel')}
+        accessibilityLabel={t('deposits.actions.cancelBooking', textValues)}
+        variant={depositState === 'overdue' ? 'danger' : 'secondary'}
+        isCompact
+        needsConnection
+        onPress={() =>
+          navigation.navigate('CloseRequest', { requestId, to: 'cancelled' })
+        }
+        style={styles.action}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -62,7 +62,7 @@ export const DepositCard = memo(
             reportedAt={deposit.depositReportedAt}
           />
         ) : null}
-        <DepositActions key={deposit.outstandingMinor} {...deposit} canCancel />
+        <DepositActions key={deposit.outstandingMinor} {...deposit} />
       </Card>
     );
   },

@@ -5,6 +5,7 @@ import { t } from '../../i18n';
 import { formatDepositTerm, formatDueDate } from '../../i18n/depositText';
 import { useProfile, useWallClock } from '../../providers/profile';
 import { spacing } from '../../theme';
+import { Badge } from '../common/Badge';
 import { ListRow } from '../common/ListRow';
 import { DepositActions } from './DepositActions';
 import { DepositBadge } from './DepositBadge';
@@ -25,7 +26,10 @@ export function DepositStatus({
     depositOutstandingMinor: outstandingMinor,
     depositReportedAt,
     depositState,
+    paidMinor,
   } = request.billing;
+  const isDeducted =
+    depositState === 'refunded' || depositState === 'forfeited';
 
   const details: string[] = [];
   if (outstandingMinor > 0) {
@@ -52,7 +56,13 @@ export function DepositStatus({
           amount: formatMoney(depositMinor, currency),
         })}
         subtitle={details.join('\n')}
-        accessory={<DepositBadge state={depositState} isShort />}
+        accessory={
+          isDeducted && paidMinor > 0 ? (
+            <Badge label={t(`deposits.partialState.${depositState}`)} />
+          ) : (
+            <DepositBadge state={depositState} isShort />
+          )
+        }
       />
       {(depositState === 'due' || depositState === 'overdue') && (
         <View style={styles.actions}>
@@ -69,7 +79,7 @@ export function DepositStatus({
             outstandingMinor={outstandingMinor}
             currency={currency}
             canRemind={request.allowedActions.includes('sendMessage')}
-            canCancel={depositState === 'overdue'}
+            depositState={depositState}
           />
         </View>
       )}

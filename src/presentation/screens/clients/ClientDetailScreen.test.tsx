@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
+  buildAppointment,
   buildClient,
+  buildRequest,
   buildRequestSummary,
 } from '../../../../test/factories/booking';
 import { setUpTestApp } from '../../../../test/TestApp';
@@ -43,6 +45,28 @@ it.each([
   await renderClient(overrides);
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+it('shows the appointment dates of a request', async () => {
+  app.server.stub(
+    'get',
+    '/requests/{id}',
+    buildRequest({ appointments: [buildAppointment()] }),
+  );
+
+  await renderClient();
+
+  expect(await screen.findByText('Mon 7 Jun')).toBeOnTheScreen();
+});
+
+it('disables Block for a client without a contact', async () => {
+  await renderClient({ email: undefined });
+
+  fireEvent.press(screen.getByRole('button', { name: 'More actions' }));
+
+  expect(
+    await screen.findByRole('button', { name: 'Block client' }),
+  ).toBeDisabled();
 });
 
 it('copies a contact', async () => {

@@ -1,5 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { listClientAllergies } from '../../../domain/clientAllergies';
 import { ClientContactSection } from '../../components/clients/ClientContactSection';
 import { ClientHistorySection } from '../../components/clients/ClientHistorySection';
 import { ClientMenuButton } from '../../components/clients/ClientMenuButton';
@@ -14,8 +15,8 @@ import { ScrollContent } from '../../components/common/ScrollContent';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { t } from '../../i18n';
 import type { RouteProps } from '../../navigation/routes';
+import { useClientHistory } from '../../queries/clientHistory';
 import { useClientQuery } from '../../queries/clients';
-import { useRequestListQuery } from '../../queries/requestList';
 
 export function ClientDetailScreen({
   navigation,
@@ -23,10 +24,13 @@ export function ClientDetailScreen({
 }: RouteProps<'ClientDetail'>) {
   const { clientId } = route.params;
   const clientQuery = useClientQuery(clientId);
-  const requestsQuery = useRequestListQuery({ clientId });
+  const history = useClientHistory(clientId);
   const refreshControl = useRefreshControl(() =>
-    Promise.all([clientQuery.refetch(), requestsQuery.refetch()]),
+    Promise.all([clientQuery.refetch(), history.query.refetch()]),
   );
+  const allergies = clientQuery.data
+    ? listClientAllergies(clientQuery.data, history.requests)
+    : [];
   const title = t('clients.detail.title');
 
   return (
@@ -51,11 +55,11 @@ export function ClientDetailScreen({
         >
           <ScrollContent refreshControl={refreshControl}>
             <ClientSummaryCard client={client} />
-            {client.allergies !== '' && (
+            {allergies.length > 0 && (
               <Notice
                 isWarning
                 title={t('clients.allergies')}
-                message={client.allergies}
+                message={allergies.join('\n')}
               />
             )}
             {client.isSubmissionDenied && (
@@ -67,7 +71,7 @@ export function ClientDetailScreen({
             )}
             <ClientNotesSection client={client} />
             <ClientContactSection client={client} />
-            <ClientHistorySection query={requestsQuery} />
+            <ClientHistorySection {...history} />
           </ScrollContent>
         </Screen>
       )}

@@ -9,7 +9,7 @@ import { useProfile } from '../../providers/profile';
 import { useUpdateProfileMutation } from '../../queries/profile';
 import { createTextSchema } from '../../validation/fieldSchemas';
 
-const TERM_OPTIONS = [24, 48, 72, 168, 336].map(hourCount => ({
+const TERM_OPTIONS = [24, 48, 72, 168].map(hourCount => ({
   value: hourCount,
   label: formatDepositTerm(hourCount),
 }));

@@ -49,8 +49,8 @@ export function ImportCallingCodeScreen({
     >
       <FormContent form={form}>
         <ImportQuestion
-          question={t('imports.callingCode.question', { cell })}
-          hint={t('imports.callingCode.hint')}
+          question={t('imports.callingCode.question')}
+          hint={t('imports.callingCode.hint', { cell })}
         />
         <TextField
           name="callingCode"

@@ -10,7 +10,7 @@ export const clients = {
   empty: {
     title: 'No clients yet',
     message:
-      'Everyone who sends a request appears here. You can also bring in the clients you already have.',
+      'Everyone who sends a request appears here. You can add your regulars now.',
   },
   picker: {
     title: 'Choose a client',
@@ -23,7 +23,7 @@ export const clients = {
     phoneNumber: 'Phone number',
     numberHint: 'Start with the country code, such as +44.',
     consent: 'Agreed to WhatsApp messages',
-    consentHint: 'Ask first. Nothing goes by WhatsApp without it.',
+    consentHint: 'Nothing goes by WhatsApp without it.',
     channel: 'Send messages by',
     preferred: {
       email: 'Gets your messages by email',
@@ -58,6 +58,8 @@ export const clients = {
     noShows: 'No-shows',
     contact: 'Contact',
     history: 'History',
+    untitledRequest: 'Booking',
+    submitted: 'Requested {{date}}',
     showOlder: 'Show older',
     emptyHistory: 'No requests or bookings yet.',
     newBooking: 'New booking',
@@ -68,6 +70,7 @@ export const clients = {
   },
   submissionDenial: {
     block: 'Block client',
+    noContact: 'Needs their email address or number',
     unblock: 'Unblock client',
     title: 'Block {{name}}?',
     message:
@@ -81,9 +84,9 @@ export const clients = {
     message_zero:
       'Their contact details and your notes will be erased. This can’t be undone.',
     message_one:
-      'Their request goes too, with its appointments, chat, photos and consent records. Payments stay in your totals without the name. They won’t be told, and this can’t be undone.',
+      'Their request goes too, with its appointments, chat, photos, consent records and your notes. Payments stay in your totals without the name. They won’t be told, and this can’t be undone.',
     message_other:
-      'Their {{count}} requests go too, with all appointments, chats, photos and consent records. Payments stay in your totals without the name. They won’t be told, and this can’t be undone.',
+      'Their {{count}} requests go too, with all appointments, chats, photos, consent records and your notes. Payments stay in your totals without the name. They won’t be told, and this can’t be undone.',
     unblockWarning: 'They will also no longer be blocked.',
     done: '{{name}} deleted',
   },

@@ -16,6 +16,7 @@ export const deposits = {
     refunded: 'Refunded',
     forfeited: 'Forfeited',
   },
+  partialState: { refunded: 'Part refunded', forfeited: 'Part forfeited' },
   term: {
     hours_one: '{{count}} hour',
     hours_other: '{{count}} hours',
@@ -123,13 +124,12 @@ export const deposits = {
     title: 'Payment settings',
     instructions: 'How clients pay you',
     instructionsPlaceholder: 'Your bank details, or a payment link',
-    instructionsHint:
-      'Clients see this on their booking page and in deposit reminders.',
+    instructionsHint: 'Shown on their booking page and in reminders.',
     term: 'Time to pay a deposit',
     notice:
       'Clients pay you directly. If a deposit is late we tell you, and nothing is cancelled unless you choose to.',
     saved: 'Payment settings saved',
     promptTitle: 'Add payment instructions',
-    promptMessage: 'So clients know how to pay you',
+    promptMessage: 'So clients know how to pay',
   },
 } as const;

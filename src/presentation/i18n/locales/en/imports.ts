@@ -62,10 +62,10 @@ export const imports = {
   },
   callingCode: {
     title: 'Phone numbers',
-    question: 'Which country is {{cell}} from?',
-    hint: 'Its code is added to every number that doesn’t have one.',
+    question: 'Which country are your clients’ numbers from?',
+    hint: 'We’ll add its code to {{cell}} and any other number that has none.',
     label: 'Country code',
-    examples: 'Such as +44 for the UK, +1 for the US or +49 for Germany.',
+    examples: 'Such as +44 for the UK or +1 for the US.',
     invalid: 'Enter a country code, such as +44.',
   },
   preview: {
@@ -92,8 +92,7 @@ export const imports = {
     row: 'Row {{rowNumber}}',
     showMore: 'Show more',
     unlisted: 'And {{count}} more.',
-    errorsHint:
-      'Correct them in your file and import it again. Nothing is added twice.',
+    errorsHint: 'Fix them and import again. Nothing is added twice.',
   },
   result: {
     title: 'Import finished',
