@@ -5,6 +5,7 @@ import { fillVisibleField } from '../support/accountActions';
 import { findText, openTab, pressButton } from '../support/appActions';
 import { CLIENT_EMAIL } from '../support/Artist';
 import { test } from '../support/fixtures';
+import { disconnectNetwork } from '../support/network';
 import { MONDAY_AT_10 } from '../support/requestActions';
 import { captureLoadStates, captureScreen } from './capture';
 
@@ -45,7 +46,6 @@ test('first client', async ({ page, openSignedInApp }) => {
 
 test('client list and detail', async ({
   page,
-  context,
   artist,
   server,
   openSignedInApp,
@@ -136,8 +136,7 @@ test('client list and detail', async ({
   await findText(page, 'Opted out of messages').scrollIntoViewIfNeeded();
   await captureScreen(page, 'client-detail-opted-out');
 
-  await context.setOffline(true);
-  await findText(page, /^Offline$/).waitFor();
+  await disconnectNetwork(page);
   await captureScreen(page, 'client-detail-offline');
   await pressButton(page, 'Back');
   await captureScreen(page, 'clients-offline');

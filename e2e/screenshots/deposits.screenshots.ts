@@ -9,6 +9,7 @@ import {
   recordPayment,
 } from '../support/depositActions';
 import { test } from '../support/fixtures';
+import { disconnectNetwork } from '../support/network';
 import { MONDAY_AT_10, openRequest } from '../support/requestActions';
 import { captureLoadStates, captureScreen } from './capture';
 
@@ -102,7 +103,6 @@ test('first deposit', async ({ page, artist, openSignedInApp }) => {
 
 test('deposits and ledger', async ({
   page,
-  context,
   clientPage,
   artist,
   server,
@@ -144,7 +144,6 @@ test('deposits and ledger', async ({
   await captureScreen(page, 'deposits-ledger');
 
   await openTab(page, 'To collect');
-  await context.setOffline(true);
-  await findText(page, /^Offline$/).waitFor();
+  await disconnectNetwork(page);
   await captureScreen(page, 'deposits-offline');
 });

@@ -64,8 +64,7 @@ export const clients = {
     emptyHistory: 'No requests or bookings yet.',
     newBooking: 'New booking',
     optedOutTitle: 'Opted out of messages',
-    optedOutMessage:
-      'They replied STOP, so nothing is sent until they reply START.',
+    optedOutMessage: 'Nothing is sent until they reply START.',
     blockedMessage: 'They can’t send you new requests.',
   },
   submissionDenial: {
