@@ -3,6 +3,8 @@ import { expect, type Page } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 
+const LARGE_TEXT_SCALE = 1.3;
+
 const SMALL_PHONE = { width: 320, height: 640 };
 const PHONE = { width: 390, height: 844 };
 const DESKTOP = { width: 1280, height: 800 };
@@ -19,7 +21,29 @@ async function saveStableScreenshot(page: Page, path: string): Promise<void> {
   }).toPass({ intervals: [50] });
 }
 
-/** Saves the current app screen at both phone sizes. */
+/** Scales all text as a phone's text size setting does. Returns the function that restores it. */
+async function enlargeText(page: Page): Promise<() => Promise<void>> {
+  const animations = await page.evaluateHandle(scale => {
+    const elements = [
+      ...document.querySelectorAll('[dir=auto], input, textarea'),
+    ];
+    const enlargedStyles = elements.map(element => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return {
+        fontSize: `calc(${fontSize} * ${scale})`,
+        lineHeight: `calc(${lineHeight} * ${scale})`,
+      };
+    });
+    // An animation overrides a style without changing the attribute that React owns.
+    return elements.map((element, index) =>
+      element.animate(enlargedStyles[index] ?? null, { fill: 'forwards' }),
+    );
+  }, LARGE_TEXT_SCALE);
+  return () =>
+    animations.evaluate(list => list.forEach(animation => animation.cancel()));
+}
+
+/** Saves the current app screen at both phone sizes, and with large text. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const viewport of [SMALL_PHONE, PHONE]) {
     await page.setViewportSize(viewport);
@@ -28,6 +52,13 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
       `${OUTPUT_DIRECTORY}/${name}-${viewport.width}.png`,
     );
   }
+
+  const restoreText = await enlargeText(page);
+  await saveStableScreenshot(
+    page,
+    `${OUTPUT_DIRECTORY}/${name}-large-text.png`,
+  );
+  await restoreText();
 }
 
 /** Saves the whole of a public page or an email at desktop size and both phone sizes. */
