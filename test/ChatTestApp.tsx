@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { Schema } from '../src/domain/schema';
 import { useRealtimeSync } from '../src/presentation/hooks/useRealtimeSync';
 import type { RouteProps } from '../src/presentation/navigation/routes';
@@ -36,12 +36,4 @@ export function setUpChatTestApp() {
   });
 
   return { app, openChat, stubMessages };
-}
-
-export function typeMessage(text: string): void {
-  fireEvent.changeText(screen.getByLabelText('Message'), text);
-}
-
-export async function pressEnabledButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }

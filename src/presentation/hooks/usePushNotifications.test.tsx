@@ -17,7 +17,10 @@ function launchApp(appointmentReminderMin = 60): void {
     '/notification-preferences',
     buildNotificationPreferences({ appointmentReminderMin }),
   );
-  app.server.stub('get', '/requests', { items: [], nextCursor: null });
+  app.server.stub('get', '/requests', {
+    items: [buildRequestSummary()],
+    nextCursor: null,
+  });
   render(<App {...app.createDependencies()} />);
 }
 
@@ -55,15 +58,15 @@ it('opens the request of the notification that launched the app', async () => {
 
 it('refreshes the lists in a background fetch', async () => {
   launchApp();
-  await screen.findByText(/No requests yet/);
+  await screen.findByText('Maya Okafor');
   app.server.stub('get', '/requests', {
-    items: [buildRequestSummary()],
+    items: [buildRequestSummary({ clientName: 'Jonas Weber' })],
     nextCursor: null,
   });
 
   await app.services.pushGateway.subscribeToBackgroundFetch.mock.lastCall?.[0]();
 
-  expect(await screen.findByText('Maya Okafor')).toBeOnTheScreen();
+  expect(await screen.findByText('Jonas Weber')).toBeOnTheScreen();
 });
 
 describe('appointment reminders', () => {

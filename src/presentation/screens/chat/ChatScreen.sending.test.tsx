@@ -1,10 +1,6 @@
 import { EventEmitter, once } from 'node:events';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import {
-  pressEnabledButton,
-  setUpChatTestApp,
-  typeMessage,
-} from '../../../../test/ChatTestApp';
+import { setUpChatTestApp } from '../../../../test/ChatTestApp';
 import {
   buildClient,
   buildRequest,
@@ -15,6 +11,7 @@ import {
   buildReplyTemplate,
 } from '../../../../test/factories/chat';
 import { buildPickedFile } from '../../../../test/factories/file';
+import { fillField, pressButton } from '../../../../test/formActions';
 import { type RecordedCall, Refusal } from '../../../../test/StubServer';
 import type { Schema } from '../../../domain/schema';
 import { useChatDraftStore } from '../../store/chatDraftStore';
@@ -28,7 +25,7 @@ const TIMEOUT = new Refusal({
   detail: 'That took too long.',
 });
 
-const { app, openChat, stubMessages } = setUpChatTestApp();
+const { app, openChat } = setUpChatTestApp();
 
 function buildQueuedMessage(call?: RecordedCall): Schema<'Message'> {
   return Object.assign(buildMessage({ state: 'queued' }), call?.body);
@@ -39,8 +36,8 @@ function listPosts(): RecordedCall[] {
 }
 
 async function sendText(text: string): Promise<void> {
-  typeMessage(text);
-  await pressEnabledButton('Send');
+  await fillField('Message', text);
+  await pressButton('Send');
 }
 
 /** Unmounts the app, and restores the chat stores from storage alone. */
@@ -79,6 +76,7 @@ it('keeps a state that the socket reported before the response', async () => {
   await openChat();
 
   await sendText('First');
+  // The second send completes only after the first response has been handled.
   await sendText('Second');
 
   await waitFor(() => expect(screen.queryAllByText('Sending').length).toBe(0));
@@ -94,7 +92,7 @@ it('sends a text only after the photo before it has uploaded', async () => {
   });
   app.services.imagePicker.pickImages.mockResolvedValue([buildPickedFile()]);
   await openChat();
-  await pressEnabledButton('Attach photos');
+  await pressButton('Attach photos');
   await screen.findByLabelText('Remove photo 1');
 
   await sendText('The sketch');
@@ -114,7 +112,7 @@ it('finishes a send after the screen has closed', async () => {
   await openChat();
 
   await sendText('Eat well');
-  await pressEnabledButton('Back');
+  await pressButton('Back');
 
   await waitFor(() =>
     expect(listPosts()).toMatchObject([{ body: { body: 'Eat well' } }]),
@@ -131,7 +129,7 @@ describe('after a lost response', () => {
   });
 
   it('retries under the same ID and shows one message', async () => {
-    await pressEnabledButton('Retry');
+    await pressButton('Retry');
 
     await screen.findByText('08:30 · Queued');
     const [first, second] = listPosts();
@@ -150,7 +148,7 @@ describe('after a lost response', () => {
   });
 
   it('moves the message back to the composer for editing', async () => {
-    await pressEnabledButton('Edit');
+    await pressButton('Edit');
 
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Eat well');
     expect(screen.queryByText('Not sent')).toBeNull();
@@ -167,7 +165,7 @@ describe('after a lost response', () => {
 describe('composer', () => {
   it('keeps the draft across a restart', async () => {
     await openChat();
-    typeMessage('Half a thought');
+    await fillField('Message', 'Half a thought');
 
     await restartApp();
 
@@ -180,7 +178,7 @@ describe('composer', () => {
     await openChat();
     act(() => useConnectivityStore.setState({ hasNetwork: false }));
 
-    typeMessage('Eat well');
+    await fillField('Message', 'Eat well');
 
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Eat well');
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
@@ -189,7 +187,7 @@ describe('composer', () => {
   it('refuses more than 4,000 characters without cutting them', async () => {
     await openChat();
 
-    typeMessage('a'.repeat(4_002));
+    await fillField('Message', 'a'.repeat(4_002));
 
     expect(screen.getByRole('alert')).toHaveTextContent(
       /2 characters too long/,
@@ -213,10 +211,10 @@ describe('composer', () => {
       items: [buildReplyTemplate()],
     });
     await openChat();
-    typeMessage('Lovely idea.');
+    await fillField('Message', 'Lovely idea.');
 
-    await pressEnabledButton('Shortcuts');
-    await pressEnabledButton(/Deposit/);
+    await pressButton('Shortcuts');
+    await pressButton(/Deposit/);
 
     await waitFor(() =>
       expect(screen.getByLabelText('Message')).toHaveProp(
@@ -244,7 +242,7 @@ describe('composer', () => {
     app.server.stub('post', '/requests/{id}/slot-offers', buildSlotOffer());
     await openChat();
 
-    await pressEnabledButton(/Share next open slot/);
+    await pressButton(/Share next open slot/);
 
     await screen.findByText('Mon 7 Jun, 12:00 offered');
     expect(

@@ -1,13 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { focusManager } from '@tanstack/react-query';
 import { ScrollView } from 'react-native';
-import {
-  pressEnabledButton,
-  setUpChatTestApp,
-  typeMessage,
-} from '../../../../test/ChatTestApp';
+import { setUpChatTestApp } from '../../../../test/ChatTestApp';
 import { buildSlotOffer } from '../../../../test/factories/booking';
 import { buildMessage, buildReply } from '../../../../test/factories/chat';
+import { fillField, pressButton } from '../../../../test/formActions';
 import { Refusal } from '../../../../test/StubServer';
 import type { Schema } from '../../../domain/schema';
 import { MessageContent } from '../../components/chat/MessageContent';
@@ -57,7 +54,7 @@ describe('content', () => {
     stubMessages([buildReply({ imageUrl })]);
     await openChat();
 
-    await pressEnabledButton('Open photo');
+    await pressButton('Open photo');
 
     expect(app.navigations).toMatchObject([
       { name: 'PhotoViewer', params: { urls: [imageUrl] } },
@@ -73,8 +70,8 @@ describe('content', () => {
     );
     await openChat();
 
-    await pressEnabledButton('Withdraw');
-    await pressEnabledButton('Withdraw offer');
+    await pressButton('Withdraw');
+    await pressButton('Withdraw offer');
 
     expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
   });
@@ -87,7 +84,7 @@ describe('content', () => {
     });
     await openChat();
 
-    await pressEnabledButton('Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByText('08:30 · Sent')).toBeOnTheScreen();
   });
@@ -204,8 +201,8 @@ describe('rendering cost', () => {
     expect(screen.getAllByText('About three hours.').length).toBeLessThan(120);
   });
 
-  it('renders no message for a keystroke', () => {
-    typeMessage('H');
+  it('renders no message for a keystroke', async () => {
+    await fillField('Message', 'H');
 
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('H');
     expect(listRenderedIds()).toEqual([]);
