@@ -193,6 +193,7 @@ test('notification settings and banner', async ({
   await page.goto(`${page.url()}&banners`);
   await artist.submitRequest({ artwork: ['moth'] });
   await page.getByRole('button', { name: /^Push notification/ }).waitFor();
+  await page.getByRole('button', { name: /^Maya Okafor/ }).waitFor();
   await captureScreen(page, 'push-banner');
 
   await page.goto(`${page.url()}&denyPush`);
@@ -240,9 +241,9 @@ test('automations and saved replies', async ({
   await findComposer(page).fill(
     'See you at {time}, {client_name}. Bring {price} in cash.',
   );
+  await findText(page, /can’t be filled in/).waitFor();
   await pressButton(page, 'Save');
   await page.getByRole('alert').waitFor();
-  await findText(page, /can’t be filled in/).waitFor();
   await captureScreen(page, 'automation-editor-validation');
   await pressButton(page, 'Back');
   await pressButton(page, 'Discard');

@@ -1,34 +1,20 @@
-import { render, screen, waitFor } from '@testing-library/react-native';
-import { App } from '../../../App';
+import { screen, waitFor } from '@testing-library/react-native';
+import { launchApp, stubNewRequest } from '../../../test/app/appLifecycle';
 import { buildAccount } from '../../../test/factories/account';
 import {
   buildAppointment,
   buildRequest,
-  buildRequestSummary,
 } from '../../../test/factories/booking';
 import { buildNotificationPreferences } from '../../../test/factories/chat';
 import { setUpTestApp } from '../../../test/TestApp';
 
 const app = setUpTestApp();
 
-function launchApp(appointmentReminderMin = 60): void {
-  app.server.stub(
-    'get',
-    '/notification-preferences',
-    buildNotificationPreferences({ appointmentReminderMin }),
-  );
-  app.server.stub('get', '/requests', {
-    items: [buildRequestSummary()],
-    nextCursor: null,
-  });
-  render(<App {...app.createDependencies()} />);
-}
-
 it('asks for permission and then registers the installation', async () => {
   const { pushGateway } = app.services;
   pushGateway.getPermission.mockResolvedValue('undetermined');
 
-  launchApp();
+  launchApp(app);
 
   await waitFor(() => expect(pushGateway.registerToken).toHaveBeenCalled());
   expect(pushGateway.requestPermission).toHaveBeenCalledTimes(1);
@@ -38,7 +24,7 @@ it('does not ask for permission before onboarding', async () => {
   app.server.stub('get', '/account', buildAccount({ isOnboarded: false }));
   app.services.pushGateway.getPermission.mockResolvedValue('undetermined');
 
-  launchApp();
+  launchApp(app);
 
   await screen.findAllByText(/time zone/i);
   expect(app.services.pushGateway.requestPermission).not.toHaveBeenCalled();
@@ -51,18 +37,16 @@ it('opens the request of the notification that launched the app', async () => {
     return jest.fn();
   });
 
-  launchApp();
+  launchApp(app);
 
   expect(await screen.findByText('Open chat')).toBeOnTheScreen();
 });
 
 it('refreshes the lists in a background fetch', async () => {
-  launchApp();
+  stubNewRequest(app, 'Maya Okafor');
+  launchApp(app);
   await screen.findByText('Maya Okafor');
-  app.server.stub('get', '/requests', {
-    items: [buildRequestSummary({ clientName: 'Jonas Weber' })],
-    nextCursor: null,
-  });
+  stubNewRequest(app, 'Jonas Weber');
 
   await app.services.pushGateway.subscribeToBackgroundFetch.mock.lastCall?.[0]();
 
@@ -70,6 +54,15 @@ it('refreshes the lists in a background fetch', async () => {
 });
 
 describe('appointment reminders', () => {
+  function launchWithLeadTime(appointmentReminderMin: number): void {
+    app.server.stub(
+      'get',
+      '/notification-preferences',
+      buildNotificationPreferences({ appointmentReminderMin }),
+    );
+    launchApp(app);
+  }
+
   beforeEach(() =>
     app.server.stub('get', '/appointments', {
       items: [
@@ -81,7 +74,7 @@ describe('appointment reminders', () => {
   );
 
   it('schedules one ahead of each appointment that is still to come', async () => {
-    launchApp();
+    launchWithLeadTime(60);
 
     await waitFor(() =>
       expect(app.services.pushGateway.scheduleReminders).toHaveBeenCalledWith([
@@ -97,7 +90,7 @@ describe('appointment reminders', () => {
   });
 
   it('schedules none when they are turned off', async () => {
-    launchApp(0);
+    launchWithLeadTime(0);
 
     await waitFor(() =>
       expect(app.services.pushGateway.scheduleReminders).toHaveBeenCalledWith(
