@@ -15,6 +15,7 @@ import {
   sendChatMessage,
 } from '../support/chatActions';
 import { expect, test } from '../support/fixtures';
+import { disconnectNetwork } from '../support/network';
 import { captureLoadStates, captureScreen } from './capture';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Vega';
@@ -100,7 +101,7 @@ test('chat', async ({ artist, clientPage, openSignedInApp, page, server }) => {
   await pressButton(page, 'Remove photo 2');
   await page.route(/\/images$/, async route => {
     await captureScreen(page, 'chat-uploading');
-    await page.context().setOffline(true);
+    await disconnectNetwork(page);
     await route.abort();
   });
   await pressButton(page, 'Send');
@@ -247,7 +248,6 @@ test('automations and saved replies', async ({
   await captureScreen(page, 'automation-editor-validation');
   await pressButton(page, 'Back');
   await pressButton(page, 'Discard');
-  await page.context().setOffline(true);
-  await findText(page, 'Offline').waitFor();
+  await disconnectNetwork(page);
   await captureScreen(page, 'automations-offline');
 });
