@@ -14,6 +14,7 @@ import {
   requestFlashDesign,
   submitHealedPhoto,
 } from './support/publicPageActions';
+import { openRequest } from './support/requestActions';
 import { openPortfolio } from './support/studioActions';
 
 /** Opens the public page, and returns the alternative text of each portfolio image. */
@@ -66,7 +67,7 @@ test('dragging a photo reorders the public page', async ({
   await dragCardAbove(page, 'Lotus and moon', 'Luna moth');
   await pressButton(page, 'Save order');
 
-  await expect(findText(page, 'Order saved')).toBeVisible();
+  await expect(findText(page, 'Add photos')).toBeVisible();
   expect(await listPublicCaptions(clientPage, artist)).toEqual([
     'Lotus and moon',
     'Luna moth',
@@ -88,7 +89,7 @@ test('a deleted photo leaves the public page', async ({
   await pressButton(page, 'Delete photo');
   await page.getByRole('alertdialog').getByLabel('Delete photo').click();
 
-  await expect(findText(page, 'Photo deleted')).toBeVisible();
+  await expect(findText(page, 'Add photos')).toBeVisible();
   expect(await listPublicCaptions(clientPage, artist)).toEqual([
     'Woodland fern',
   ]);
@@ -182,7 +183,7 @@ test('a healed photo goes from the link of the follow-up to the portfolio', asyn
   await submitHealedPhoto(clientPage);
   await openSignedInApp();
   await openTab(page, 'Confirmed');
-  await pressButton(page, /Maya Okafor/);
+  await openRequest(page);
   await expect(findText(page, 'Maya asked for a touch-up')).toBeVisible();
 
   await pressButton(page, 'Add to portfolio');

@@ -12,6 +12,7 @@ import {
   submitHealedPhoto,
 } from '../support/publicPageActions';
 import { createBooking } from '../support/publicPageStates/bookingData';
+import { openRequest } from '../support/requestActions';
 import { openPortfolio } from '../support/studioActions';
 import { captureLoadStates, captureScreen } from './capture';
 
@@ -107,7 +108,7 @@ test('healed photos', async ({
   await submitHealedPhoto(clientPage);
   await openSignedInApp();
   await openTab(page, 'Confirmed');
-  await pressButton(page, /Maya Okafor/);
+  await openRequest(page);
   await findText(page, 'Add to portfolio').scrollIntoViewIfNeeded();
   await captureScreen(page, 'healed-photos');
   await pressButton(page, 'Add to portfolio');

@@ -1,4 +1,5 @@
 import type { Locator } from '@playwright/test';
+import { signUp, submitOnboarding } from '../support/accountActions';
 import { findText, openTab, pressButton } from '../support/appActions';
 import { CLIENT_EMAIL } from '../support/Artist';
 import { test } from '../support/fixtures';
@@ -77,6 +78,14 @@ test('unpublished profile with a long name', async ({
   await pressButton(page, 'Preview');
   await findText(page, 'as you add them').waitFor();
   await captureScreen(page, 'profile-preview-empty');
+});
+
+test('profile editor after onboarding', async ({ page, openApp }) => {
+  await openApp();
+  await signUp(page, 'nora@example.com');
+  await submitOnboarding(page, 'Nora Vale');
+  await findText(page, 'Your booking link is ready').waitFor();
+  await captureScreen(page, 'profile-editor-welcome');
 });
 
 test('intake', async ({

@@ -2,7 +2,7 @@ import type { Schema } from '../../../src/domain/schema';
 import { type Artist, CLIENT_EMAIL } from '../Artist';
 import type { DevServer } from '../DevServer';
 
-export const PRICING = { priceMinor: 42_000, depositMinor: 10_000 };
+const PRICING = { priceMinor: 42_000, depositMinor: 10_000 };
 
 /** Submits a request with a photo, and returns its ID and the URL of its client page. */
 export async function createBooking(server: DevServer, artist: Artist) {

@@ -1,11 +1,11 @@
 import { pressButton } from '../appActions';
+import { confirmWithDeposit, recordPayment } from '../depositActions';
 import { attachArtwork, followLink } from '../publicPageActions';
 import {
   changeStatus,
   createBooking,
   createOfferUrl,
   enableConsentForm,
-  PRICING,
   sendSketch,
 } from './bookingData';
 import type { Scenario } from './Scenario';
@@ -51,11 +51,7 @@ export const bookingScenarios: Record<string, Scenario> = {
   }) {
     const { id, url } = await createBooking(server, artist);
     await enableConsentForm(artist);
-    await artist.confirmRequest(id, START_AT, 180);
-    await artist.api.request('put', '/requests/{id}/pricing', {
-      path: { id },
-      body: PRICING,
-    });
+    await confirmWithDeposit(artist, id, START_AT);
     await page.goto(url);
     await reportState('booking-deposit-due', 'You’re booked in');
     await server.setClock('2027-06-04T08:00:00Z');
@@ -63,10 +59,7 @@ export const bookingScenarios: Record<string, Scenario> = {
     await reportState('booking-deposit-overdue', 'overdue');
     await pressButton(page, "I've paid");
     await reportState('booking-deposit-reported', 'marked as paid');
-    await artist.api.request('post', '/requests/{id}/payments', {
-      path: { id },
-      body: { kind: 'payment', amountMinor: PRICING.depositMinor },
-    });
+    await recordPayment(artist, id);
     await page.reload();
     await reportState('booking-deposit-paid', 'Deposit received');
     await followLink(page, 'Ask to reschedule');
