@@ -1,6 +1,7 @@
 import assert from 'node:assert';
 import { pressButton } from '../support/appActions';
 import { ARTIST_CREDENTIALS, CLIENT_EMAIL } from '../support/Artist';
+import { enableConsentForm } from '../support/consentActions';
 import { test as base } from '../support/fixtures';
 import { fillProfile, updateIntake } from '../support/profileData';
 import {
@@ -11,7 +12,6 @@ import {
   changeStatus,
   createBooking,
   createOfferUrl,
-  enableConsentForm,
   sendSketch,
 } from '../support/publicPageStates/bookingData';
 import { capturePage } from './capture';

@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 import { signUp, submitOnboarding } from '../support/accountActions';
 import { findText, openTab, pressButton } from '../support/appActions';
-import { CLIENT_EMAIL } from '../support/Artist';
+import { ARTIST_CREDENTIALS, CLIENT_EMAIL } from '../support/Artist';
 import { test } from '../support/fixtures';
 import {
   fillGallery,
@@ -82,8 +82,8 @@ test('unpublished profile with a long name', async ({
 
 test('profile editor after onboarding', async ({ page, openApp }) => {
   await openApp();
-  await signUp(page, 'nora@example.com');
-  await submitOnboarding(page, 'Nora Vale');
+  await signUp(page, ARTIST_CREDENTIALS);
+  await submitOnboarding(page, 'Ink Lab');
   await findText(page, 'Your booking link is ready').waitFor();
   await captureScreen(page, 'profile-editor-welcome');
 });

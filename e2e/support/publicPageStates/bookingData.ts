@@ -51,15 +51,3 @@ export async function sendSketch(
     },
   });
 }
-
-/** Turns on the starter consent form. */
-export async function enableConsentForm(artist: Artist): Promise<void> {
-  const { text, questions } = await artist.api.request(
-    'get',
-    '/consent-form',
-    {},
-  );
-  await artist.api.request('put', '/consent-form', {
-    body: { isEnabled: true, text, questions },
-  });
-}

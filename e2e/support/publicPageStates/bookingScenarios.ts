@@ -1,11 +1,11 @@
 import { pressButton } from '../appActions';
+import { enableConsentForm } from '../consentActions';
 import { confirmWithDeposit, recordPayment } from '../depositActions';
 import { attachArtwork, followLink } from '../publicPageActions';
 import {
   changeStatus,
   createBooking,
   createOfferUrl,
-  enableConsentForm,
   sendSketch,
 } from './bookingData';
 import type { Scenario } from './Scenario';

@@ -1,22 +1,10 @@
 import assert from 'node:assert';
-import type { Page } from '@playwright/test';
 import { pressButton } from '../appActions';
 import type { Artist } from '../Artist';
+import { enableConsentForm, signConsentForm } from '../consentActions';
 import { followLink, submitHealedPhoto } from '../publicPageActions';
-import { changeStatus, createBooking, enableConsentForm } from './bookingData';
+import { changeStatus, createBooking } from './bookingData';
 import type { Scenario } from './Scenario';
-
-async function signConsentForm(page: Page): Promise<void> {
-  await page.getByLabel('Date of birth').fill('1996-04-12');
-  for (const option of await page
-    .getByRole('radio', { name: 'No', exact: true })
-    .all()) {
-    await option.check();
-  }
-  await page.getByLabel('Full name').fill('Maya Okafor');
-  await page.getByLabel('I have read and agree').check();
-  await pressButton(page, 'Sign the form');
-}
 
 async function createPrintUrl({ api }: Artist): Promise<string> {
   const { items } = await api.request('get', '/consent-records', {});
