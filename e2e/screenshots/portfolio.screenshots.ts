@@ -6,6 +6,7 @@ import {
 } from '../support/appActions';
 import { getArtworkPath } from '../support/Artist';
 import { test } from '../support/fixtures';
+import { disconnectNetwork } from '../support/network';
 import { fillGallery, fillProfile } from '../support/profileData';
 import {
   requestFlashDesign,
@@ -88,8 +89,7 @@ test('portfolio and flash', async ({
   await captureScreen(page, 'flash-editor');
   await pressButton(page, 'Back');
   await captureScreen(page, 'flash');
-  await page.context().setOffline(true);
-  await findText(page, 'Offline').waitFor();
+  await disconnectNetwork(page);
   await captureScreen(page, 'flash-offline');
 });
 

@@ -3,6 +3,7 @@ import { signUp, submitOnboarding } from '../support/accountActions';
 import { findText, openTab, pressButton } from '../support/appActions';
 import { ARTIST_CREDENTIALS, CLIENT_EMAIL } from '../support/Artist';
 import { test } from '../support/fixtures';
+import { disconnectNetwork } from '../support/network';
 import {
   fillGallery,
   fillProfile,
@@ -52,8 +53,7 @@ test('studio and profile editor', async ({ page, artist, openSignedInApp }) => {
   await pressButton(page, 'Save profile');
   await page.getByRole('alert').first().waitFor();
   await captureScreen(page, 'profile-editor-invalid');
-  await page.context().setOffline(true);
-  await findText(page, 'Offline').waitFor();
+  await disconnectNetwork(page);
   await captureScreen(page, 'profile-editor-offline');
   await pressButton(page, 'Back');
   await pressButton(page, 'Discard');
