@@ -8,7 +8,7 @@ import {
 } from '../support/calendarActions';
 import { test } from '../support/fixtures';
 import { chooseRequestAction, openRequest } from '../support/requestActions';
-import { enableConsentForm } from '../support/publicPageStates/bookingData';
+import { enableConsentForm } from '../support/consentActions';
 import { fillCalendarMonth } from './calendarMonth';
 import { captureScreen } from './capture';
 

@@ -6,7 +6,7 @@ import {
   pickTime,
 } from '../support/calendarActions';
 import { test } from '../support/fixtures';
-import { enableConsentForm } from '../support/publicPageStates/bookingData';
+import { enableConsentForm } from '../support/consentActions';
 import { fillCalendarMonth } from './calendarMonth';
 import { captureLoadStates, captureScreen } from './capture';
 
