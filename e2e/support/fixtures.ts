@@ -44,6 +44,9 @@ export const test = base.extend<Fixtures>({
   openApp: async ({ page, server, hasDemoData }, provide) => {
     const uncaughtErrors: Error[] = [];
     page.on('pageerror', error => uncaughtErrors.push(error));
+    // Offline emulation does not always update navigator.connection. Without that object, NetInfo
+    // listens for the online and offline events.
+    await page.addInitScript('delete Navigator.prototype.connection');
     if (!hasDemoData) {
       await page.clock.install({ time: START_TIME });
     }
