@@ -2,22 +2,27 @@ import { getApps } from '@react-native-firebase/app';
 import { recordError, setAttribute } from '@react-native-firebase/crashlytics';
 import { createCrashReporter } from './crashlyticsReporter';
 
+const mockCrashlytics = { isCrashlyticsCollectionEnabled: true };
+
 jest.mock('@react-native-firebase/app', () => ({
   getApps: jest.fn(() => ['default']),
 }));
 jest.mock('@react-native-firebase/crashlytics', () => ({
-  getCrashlytics: () => 'crashlytics',
+  getCrashlytics: () => mockCrashlytics,
   recordError: jest.fn(),
   setAttribute: jest.fn(),
 }));
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  mockCrashlytics.isCrashlyticsCollectionEnabled = true;
+});
 
 it('attaches the app version', () => {
   createCrashReporter('1.2.0');
 
   expect(setAttribute).toHaveBeenCalledWith(
-    'crashlytics',
+    mockCrashlytics,
     'appVersion',
     '1.2.0',
   );
@@ -52,4 +57,16 @@ it('reports nothing without a Firebase project', () => {
   createCrashReporter('1.2.0').reportError(new Error());
 
   expect(recordError).not.toHaveBeenCalled();
+});
+
+it('keeps the message of an uncaught error while collection is off', () => {
+  mockCrashlytics.isCrashlyticsCollectionEnabled = false;
+  const debugHandler = jest.fn();
+  ErrorUtils.setGlobalHandler(debugHandler);
+  createCrashReporter('1.2.0');
+  const error = new TypeError('profile is undefined');
+
+  ErrorUtils.getGlobalHandler()(error, true);
+
+  expect(debugHandler).toHaveBeenCalledWith(error, true);
 });

@@ -19,12 +19,12 @@ function redactError(error: unknown): Error {
   });
 }
 
-/** Reports to Crashlytics. A build without a Firebase project reports nothing. */
+/** Reports to Crashlytics. A debug build, or one without a Firebase project, reports nothing. */
 export function createCrashReporter(appVersion: string): CrashReporter {
-  if (getApps().length === 0) {
+  const crashlytics = getApps().length > 0 ? getCrashlytics() : undefined;
+  if (!crashlytics?.isCrashlyticsCollectionEnabled) {
     return { reportError: () => {} };
   }
-  const crashlytics = getCrashlytics();
   setAttribute(crashlytics, 'appVersion', appVersion);
 
   // getCrashlytics has installed a handler that would send the message of an uncaught error.
