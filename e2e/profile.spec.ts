@@ -35,8 +35,8 @@ test('the public page shows the edited profile', async ({
   clientPage,
   artist,
 }) => {
-  await page.getByLabel('Name', { exact: true }).fill('Ink & Iron');
-  await page.getByLabel('City').fill('Leipzig');
+  await page.getByLabel('Display name').fill('Ink & Iron');
+  await page.getByLabel('Studio city').fill('Leipzig');
   await page.getByLabel('Bio').fill(BIO);
   await page.getByRole('checkbox', { name: 'Dotwork' }).click();
   await page.getByLabel('Another style').fill('Hand poke');
@@ -91,7 +91,7 @@ test('the public page shows a picked avatar', async ({
 });
 
 test('the preview shows unsaved edits', async ({ page }) => {
-  await page.getByLabel('Name', { exact: true }).fill('Ink & Iron');
+  await page.getByLabel('Display name').fill('Ink & Iron');
 
   await pressButton(page, 'Preview');
 

@@ -111,6 +111,6 @@ test('intake', async ({
   await captureScreen(page, 'intake-invalid');
   await page.getByRole('switch', { name: 'Close on a date' }).click();
   await pressButton(page, 'Save');
-  await findText(page, 'Closed until Tue 8 Jun').waitFor();
+  await findText(page, 'Opening Tue 8 Jun').waitFor();
   await captureScreen(page, 'studio-closed');
 });

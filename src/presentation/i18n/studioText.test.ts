@@ -15,10 +15,10 @@ it.each([
 
 it.each([
   [{ isIntakeOpen: true }, 'Open'],
-  [{ intakeClosesAt: '2027-06-07T22:30:00Z' }, 'Open until Tue 8 Jun'],
+  [{ intakeClosesAt: '2027-06-07T22:30:00Z' }, 'Closing Tue 8 Jun'],
   [
     { isIntakeOpen: false, intakeOpensAt: '2027-07-01T16:00:00Z' },
-    'Closed until Thu 1 Jul',
+    'Opening Thu 1 Jul',
   ],
   [{ isIntakeOpen: false, intakeOpensAt: '2027-05-01T16:00:00Z' }, 'Closed'],
 ])('formats the intake %j as %s', (intake, expected) => {

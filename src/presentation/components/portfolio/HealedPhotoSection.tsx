@@ -1,13 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { getFirstName } from '../../../domain/personName';
 import type { Schema } from '../../../domain/schema';
+import { findTouchUpRequestTime } from '../../../domain/touchUp';
 import { t } from '../../i18n';
 import { useHealedPhotosQuery } from '../../queries/healedPhotos';
 import { ListGroup } from '../common/ListGroup';
-import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
 import { HealedPhotoRow } from './HealedPhotoRow';
+import { TouchUpRow } from './TouchUpRow';
 
 /** The photos that the client sent after healing. Renders nothing without any. */
 export function HealedPhotoSection({
@@ -15,36 +13,18 @@ export function HealedPhotoSection({
 }: {
   request: Schema<'BookingRequest'>;
 }) {
-  const navigation = useNavigation();
   const photos = useHealedPhotosQuery(request).data;
   if (!photos?.length) {
     return null;
   }
 
-  const bookTouchUp = () =>
-    request.allowedActions.includes('addAppointment')
-      ? navigation.navigate('SetAppointment', {
-          kind: 'touchUp',
-          requestId: request.id,
-        })
-      : navigation.navigate('NewBooking', {
-          kind: 'touchUp',
-          clientId: request.clientId,
-        });
+  const touchUpRequestedAt = findTouchUpRequestTime(photos);
 
   return (
     <Section title={t('portfolio.healed.title')}>
       <ListGroup>
-        {photos.some(photo => photo.isTouchUpRequested) && (
-          <ListRow
-            icon={CalendarPlus}
-            title={t('portfolio.healed.touchUpRequested', {
-              name: getFirstName(request.clientName),
-            })}
-            subtitle={t('portfolio.healed.bookTouchUp')}
-            needsConnection
-            onPress={bookTouchUp}
-          />
+        {touchUpRequestedAt !== undefined && (
+          <TouchUpRow request={request} requestedAt={touchUpRequestedAt} />
         )}
         {photos.map(photo => (
           <HealedPhotoRow

@@ -21,9 +21,7 @@ interface Props {
 
 export function PortfolioUploadTile({ upload, onRetry, onRemove }: Props) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const failureTitle = t('portfolio.upload.failedFile', {
-    name: upload.file.name,
-  });
+  const failureTitle = t('portfolio.upload.failureTitle');
 
   return (
     <View style={galleryStyles.photoCell}>

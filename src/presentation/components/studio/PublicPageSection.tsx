@@ -7,6 +7,7 @@ import type { Schema } from '../../../domain/schema';
 import { t } from '../../i18n';
 import { formatIntakeState } from '../../i18n/studioText';
 import { useWallClock } from '../../providers/profile';
+import { useFormDraftStore } from '../../store/formDraftStore';
 import { useProfileDraft } from '../../store/profileDraftStore';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
@@ -21,6 +22,7 @@ export function PublicPageSection({ summary, intake }: Props) {
   const navigation = useNavigation();
   const clock = useWallClock();
   const profileDraft = useProfileDraft();
+  const formDraft = useFormDraftStore(state => state.draftsByKey.booking);
 
   return (
     <Section title={t('studio.page.title')}>
@@ -35,8 +37,10 @@ export function PublicPageSection({ summary, intake }: Props) {
           icon={ListChecks}
           title={t('studio.page.form')}
           value={
-            summary &&
-            t('studio.page.questionCount', { count: summary.questionCount })
+            formDraft
+              ? t('studio.page.draft')
+              : summary &&
+                t('studio.page.questionCount', { count: summary.questionCount })
           }
           onPress={() => navigation.navigate('FormBuilder')}
         />

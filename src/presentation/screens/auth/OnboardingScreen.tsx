@@ -105,7 +105,7 @@ export function OnboardingScreen() {
         <BookingLinkPreview handle={normalizeHandle(form.values.handle)} />
         <TextField
           name="displayName"
-          label={t('auth.onboarding.name')}
+          label={t('profile.displayName')}
           placeholder={t('auth.onboarding.namePlaceholder')}
           {...displayNameInputProps}
           returnKeyType="next"
@@ -129,7 +129,7 @@ export function OnboardingScreen() {
         <TextField
           ref={cityRef}
           name="city"
-          label={t('auth.onboarding.city')}
+          label={t('profile.city')}
           isOptional
           {...cityInputProps}
           returnKeyType="done"

@@ -57,7 +57,7 @@ it('uploads the other photos when one fails', async () => {
 
   await addPhotos(['moth.jpg', 'fern.jpg']);
 
-  await screen.findByRole('button', { name: 'fern.jpg didn’t upload' });
+  await screen.findByRole('button', { name: 'This photo didn’t upload' });
   await screen.findByRole('button', { name: 'Add photos' });
   expect(app.server.listCalls('post', '/portfolio-items')).toHaveLength(1);
 });

@@ -7,6 +7,7 @@ import { buildIntake } from '../../../../test/factories/intake';
 import { Refusal } from '../../../../test/StubServer';
 import { setUpTestApp } from '../../../../test/TestApp';
 import { useConnectivityStore } from '../../store/connectivityStore';
+import { storeFormDraft } from '../../store/formDraftStore';
 import { StudioScreen } from './StudioScreen';
 
 const app = setUpTestApp();
@@ -46,6 +47,16 @@ it.each([
   fireEvent.press(await screen.findByText(value));
 
   expect(app.navigations).toMatchObject([{ name }]);
+});
+
+it('marks a booking form that has an unsaved draft', async () => {
+  storeFormDraft({ purpose: 'booking', text: '', questions: [] });
+
+  await renderStudio();
+
+  expect(
+    screen.getByRole('button', { name: /Booking form/ }),
+  ).toHaveTextContent(/Draft/);
 });
 
 it('copies the whole link', async () => {

@@ -61,9 +61,11 @@ export const auth = {
     confirmMessage:
       'You’re already signed in. If the link is for another account, you’ll switch to it and lose any unsent drafts.',
     expiredTitle: 'Link expired',
-    expiredMessage: 'Links work for 15 minutes. Ask for a new one if you still need to sign in.',
+    expiredMessage:
+      'Links work for 15 minutes. Ask for a new one if you still need to sign in.',
     usedTitle: 'Link already used',
-    usedMessage: 'Each link works once. Ask for a new one if you still need to sign in.',
+    usedMessage:
+      'Each link works once. Ask for a new one if you still need to sign in.',
     failedTitle: 'That link didn’t work',
     backToSignIn: 'Back to sign in',
     backToApp: 'Back to Needlebook',
@@ -89,14 +91,12 @@ export const auth = {
   },
   onboarding: {
     title: 'Set up your page',
-    name: 'Display name',
     namePlaceholder: 'The name clients know you by',
     handle: 'Handle',
     handlePlaceholder: 'your-name',
     handleHint: 'It makes your link, and can’t be changed later.',
     handleInvalid: 'Use 3 to 30 lowercase letters, digits and hyphens.',
     link: 'Your booking link',
-    city: 'Studio city',
     submit: 'Create my page',
   },
   crash: {

@@ -16,7 +16,7 @@ export const portfolio = {
     pendingCount_one: 'Uploading {{count}} photo',
     pendingCount_other: 'Uploading {{count}} photos',
     failed: 'Failed',
-    failedFile: '{{name}} didn’t upload',
+    failureTitle: 'This photo didn’t upload',
   },
   item: {
     title: 'Portfolio photo',
@@ -92,5 +92,7 @@ export const portfolio = {
     publishedToast: 'Added to your portfolio',
     touchUpRequested: '{{name}} asked for a touch-up',
     bookTouchUp: 'Book a touch-up',
+    touchUpScheduled: 'Touch-up booked',
+    touchUpCompleted: 'Touch-up done',
   },
 } as const;

@@ -47,8 +47,8 @@ export const studio = {
     state: {
       open: 'Open',
       closed: 'Closed',
-      opensOn: 'Closed until {{date}}',
-      closesOn: 'Open until {{date}}',
+      opensOn: 'Opening {{date}}',
+      closesOn: 'Closing {{date}}',
     },
     currentlyOpen: 'Open right now',
     currentlyClosed: 'Closed right now',
