@@ -2157,6 +2157,7 @@ components:
         - hasWhatsappConsent
         - notes
         - allergies
+        - allergyWarnings
         - createdAt
       properties:
         id: { type: string, format: uuid }
@@ -2171,6 +2172,10 @@ components:
         hasWhatsappConsent: { type: boolean }
         notes: { type: string }
         allergies: { type: string }
+        allergyWarnings:
+          description: The distinct allergies of this record and of the client's requests, without answers such as "None".
+          type: array
+          items: { type: string }
         createdAt: { type: string, format: date-time }
     RequestStatus:
       type: string

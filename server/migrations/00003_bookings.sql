@@ -17,6 +17,7 @@ CREATE TABLE booking_requests (
     size_cm                   double precision,
     budget_minor              bigint,
     cover_image_id            uuid REFERENCES images ON DELETE SET NULL,
+    allergy_answer            text NOT NULL DEFAULT '',
     is_first_tattoo           boolean NOT NULL,
     is_shortlisted            boolean NOT NULL,
     has_unread_messages       boolean NOT NULL,
@@ -44,6 +45,7 @@ CREATE INDEX ON booking_requests (artist_id, status, is_shortlisted, submitted_a
 
 CREATE INDEX ON booking_requests (artist_id) WHERE has_unread_messages;
 CREATE INDEX ON booking_requests (client_id);
+CREATE INDEX ON booking_requests (client_id) WHERE allergy_answer <> '';
 CREATE INDEX ON booking_requests (form_version_id);
 CREATE INDEX ON booking_requests (cover_image_id) WHERE cover_image_id IS NOT NULL;
 CREATE INDEX ON booking_requests (flash_design_id) WHERE flash_design_id IS NOT NULL;

@@ -11,10 +11,6 @@ export interface Photo {
   thumbnailUrl: string;
 }
 
-/** Answers such as "None." or "n/a", which are no reason for a warning. */
-const NO_ALLERGIES_PATTERN =
-  /^(no|none|nope|nothing|n\/?a|none known|no (known )?allergies)?[-.!\s]*$/i;
-
 export function listAnswerPhotos(answer: Answer): Photo[] {
   return answer.fileUrls.map((imageUrl, index) => ({
     imageUrl,
@@ -46,26 +42,15 @@ export function getPresetText(
   );
 }
 
-function isAllergyReported(text: string): boolean {
-  return !NO_ALLERGIES_PATTERN.test(text);
-}
-
-/** Returns the distinct allergies of the form answer and the client record. */
-export function listAllergies(request: RequestContent): string[] {
-  const texts = [
-    getPresetText(request, 'allergies'),
-    request.client?.allergies ?? '',
-  ];
-  return [...new Set(texts)].filter(isAllergyReported);
-}
-
-/** Returns the answers without a dedicated view: custom ones, and an allergy answer that reports none. */
+/** Returns the answers without a dedicated view: custom ones, and an allergy answer that is no warning. */
 export function listAdditionalAnswers({
   answers = [],
+  client,
 }: RequestContent): Answer[] {
   return answers.filter(
     ({ presetKey, displayValue }) =>
       !presetKey ||
-      (presetKey === 'allergies' && !isAllergyReported(displayValue)),
+      (presetKey === 'allergies' &&
+        !client?.allergyWarnings.includes(displayValue)),
   );
 }

@@ -15,6 +15,7 @@ export function buildClient(
     hasWhatsappConsent: false,
     notes: '',
     allergies: '',
+    allergyWarnings: [],
     createdAt: '2027-05-31T08:00:00Z',
     ...overrides,
   };

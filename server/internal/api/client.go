@@ -84,7 +84,7 @@ func encodeClientSummary(summary client.Summary) contract.ClientSummary {
 		IsSubmissionDenied: summary.IsSubmissionDenied,
 		RequestCount:       summary.RequestCount,
 		NoShowCount:        summary.NoShowCount,
-		HasAllergies:       summary.Allergies != "",
+		HasAllergies:       len(summary.ListAllergyWarnings()) > 0,
 	}
 }
 
@@ -102,6 +102,7 @@ func encodeClient(detail client.Detail) contract.Client {
 		HasWhatsappConsent: detail.WhatsappConsentAt != nil,
 		Notes:              detail.Notes,
 		Allergies:          detail.Allergies,
+		AllergyWarnings:    detail.ListAllergyWarnings(),
 		CreatedAt:          detail.CreatedAt,
 	}
 }

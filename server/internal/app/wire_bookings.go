@@ -10,7 +10,6 @@ func (a *App) wireBookings() error {
 	a.Services.Bookings = &booking.Service{
 		DB:                  a.DB,
 		Clock:               a.clock,
-		Links:               a.links,
 		Automations:         a.Services.Automations,
 		Availability:        a.Services.Availability,
 		Calendars:           a.Services.Calendars,

@@ -50,7 +50,6 @@ func (s *Service) postOffer(tx *gorm.DB, locked *lockedRequest, offer model.Slot
 		Kind:    model.MessageOffer,
 		Purpose: delivery.PurposeOffer,
 		Body:    formatOffer(locked, offer, billing),
-		Action:  &model.MessageAction{Label: "Pick a time", URL: s.Links.BuildOfferURL(offer.Token)},
 		OfferID: &offer.ID,
 	})
 	return err

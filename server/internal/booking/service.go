@@ -10,7 +10,6 @@ import (
 	"needlebook/server/internal/chat"
 	"needlebook/server/internal/client"
 	"needlebook/server/internal/clock"
-	"needlebook/server/internal/link"
 	"needlebook/server/internal/media"
 	"needlebook/server/internal/notification"
 	"needlebook/server/internal/payment"
@@ -20,7 +19,6 @@ import (
 type Service struct {
 	DB            *gorm.DB
 	Clock         clock.Clock
-	Links         link.Builder
 	Automations   *automation.Service
 	Availability  *availability.Service
 	Calendars     *calendar.Service

@@ -109,6 +109,8 @@ func summarizeAnswers(request *model.BookingRequest, answers []form.Answer) {
 			request.SizeCm = cmp.Or(request.SizeCm, value.Number)
 		case model.PresetBudget:
 			request.BudgetMinor = new(amount.ConvertToMinor(*value.Number, request.Currency))
+		case model.PresetAllergies:
+			request.AllergyAnswer = value.Text
 		case model.PresetFirstTattoo:
 			request.IsFirstTattoo = value.Boolean != nil && *value.Boolean
 		}

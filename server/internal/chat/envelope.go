@@ -16,7 +16,7 @@ import (
 const obsoleteReason = "Not sent, because it was out of date."
 
 // PrepareEnvelope implements delivery.MessageSource. It reads the client anew for each attempt,
-// and is the only step that adds the links of the private page.
+// and is the only step that adds the links of the private page and the offer, whose tokens can rotate.
 func (s *Service) PrepareEnvelope(ctx context.Context, messageID uuid.UUID) (delivery.Envelope, error) {
 	envelope, err := s.prepareEnvelope(ctx, messageID)
 	if errors.Is(err, gorm.ErrRecordNotFound) {
@@ -79,6 +79,9 @@ func (s *Service) buildEnvelope(thread Thread, message model.Message, contact cl
 		Action:      message.Action,
 		BookingURL:  s.Links.BuildBookingURL(thread.PageToken),
 		IsAutomated: message.Kind == model.MessageAutomation || message.Kind == model.MessageReceipt,
+	}
+	if message.Offer != nil {
+		envelope.Action = &model.MessageAction{Label: "Pick a time", URL: s.Links.BuildOfferURL(message.Offer.Token)}
 	}
 	var err error
 	if message.ImageID != nil {

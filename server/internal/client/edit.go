@@ -67,18 +67,29 @@ func (s *Service) Insert(tx *gorm.DB, artistID uuid.UUID, input Input) (model.Cl
 	return client, nil
 }
 
-// Update applies all of patch or none of it.
+// Update applies all of patch or none of it. Replacing or removing a contact rotates the tokens of
+// the client, because a mistyped address belongs to a third party.
 func (s *Service) Update(ctx context.Context, artistID, clientID uuid.UUID, patch Patch) (Detail, error) {
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		client, err := database.LockOwned[model.Client](tx, artistID, clientID)
+		// Requests are locked before their client, in the order that erasure uses.
+		if _, err := lockRequests(tx, artistID, clientID); err != nil {
+			return err
+		}
+		stored, err := database.LockOwned[model.Client](tx, artistID, clientID)
 		if err != nil {
 			return err
 		}
+		client := stored
 		if err := applyPatch(&client, patch, s.Clock.Now()); err != nil {
 			return err
 		}
 		if err := tx.Select("*").Updates(&client).Error; err != nil {
 			return fmt.Errorf("update client %s: %w", clientID, err)
+		}
+		if isAddressRevoked(stored.Email, client.Email) || isAddressRevoked(stored.WhatsappNumber, client.WhatsappNumber) {
+			if err := rotateTokens(tx, client); err != nil {
+				return err
+			}
 		}
 		return realtime.PublishRequestUpdates(tx, "client_id = ?", clientID)
 	})

@@ -16,6 +16,8 @@ import (
 
 const summaryColumns = `clients.*,
 	(SELECT count(*) FROM booking_requests WHERE client_id = clients.id) AS request_count,
+	(SELECT jsonb_agg(allergy_answer ORDER BY submitted_at, id) FROM booking_requests
+		WHERE client_id = clients.id AND allergy_answer <> '') AS allergy_answers,
 	(SELECT count(*) FROM booking_requests JOIN appointments ON appointments.request_id = booking_requests.id
 		WHERE booking_requests.client_id = clients.id AND appointments.is_no_show) AS no_show_count`
 
@@ -32,6 +34,8 @@ type Summary struct {
 	SearchName   string
 	RequestCount int
 	NoShowCount  int
+	// AllergyAnswers are those of all requests of the client, oldest first.
+	AllergyAnswers []string `gorm:"serializer:json"`
 }
 
 // Detail is a Summary with the opt-out state of the preferred channel.

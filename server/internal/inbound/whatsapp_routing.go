@@ -16,11 +16,16 @@ type candidate struct {
 	LastDeliverySequence int64
 }
 
-// A client can quote a message of the artist or one of their own.
+// A client can quote a message of the artist or one of their own. A number that the artist has
+// since replaced or removed matches neither.
 const quotedRequestQuery = `
-	SELECT request_id FROM deliveries WHERE provider_id = ? AND channel = 'whatsapp' AND request_id IS NOT NULL
-	UNION ALL
-	SELECT request_id FROM messages WHERE provider_id = ? AND channel = 'whatsapp' AND direction = 'in'`
+	WITH quoted AS (
+		SELECT request_id FROM deliveries WHERE provider_id = @providerID AND channel = 'whatsapp'
+		UNION ALL
+		SELECT request_id FROM messages WHERE provider_id = @providerID AND channel = 'whatsapp' AND direction = 'in')
+	SELECT request_id FROM quoted
+	JOIN booking_requests requests ON requests.id = request_id JOIN clients ON clients.id = requests.client_id
+	WHERE clients.whatsapp_number IN @numbers`
 
 // A pending delivery counts, because its reply can arrive before the send is recorded.
 const candidatesQuery = `
@@ -43,7 +48,8 @@ const candidatesQuery = `
 func (s *Service) routeMessage(tx *gorm.DB, sender whatsappSender, message WhatsappMessage) error {
 	if message.QuotedProviderID != "" {
 		var requestIDs []uuid.UUID
-		if err := tx.Raw(quotedRequestQuery, message.QuotedProviderID, message.QuotedProviderID).Scan(&requestIDs).Error; err != nil {
+		parameters := map[string]any{"providerID": message.QuotedProviderID, "numbers": sender.numbers}
+		if err := tx.Raw(quotedRequestQuery, parameters).Scan(&requestIDs).Error; err != nil {
 			return fmt.Errorf("find request of quoted message: %w", err)
 		}
 		if len(requestIDs) > 0 {

@@ -51,6 +51,7 @@ type BookingRequest struct {
 	SizeCm        *float64
 	BudgetMinor   *int64
 	CoverImageID  *uuid.UUID
+	AllergyAnswer string
 	IsFirstTattoo bool
 
 	IsShortlisted           bool

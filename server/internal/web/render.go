@@ -98,16 +98,23 @@ func (h *Handler) renderError(c *gin.Context, err error) {
 		return
 	}
 	refusal := classifyError(c, err)
-	content := notice{Icon: "circle-alert", Title: "That didn’t work", Text: refusal.Detail}
-	if refusal.Code == apperror.CodeNotFound {
-		content = notice{
-			Icon:  "search-x",
-			Title: "Page not found",
-			Text:  "Check that you have the whole link, or ask your artist to send it again.",
-		}
-	}
-	if err := h.renderNotice(c, refusal.Code.HTTPStatus(), content); err != nil {
+	if err := h.renderNotice(c, refusal.Code.HTTPStatus(), buildErrorNotice(c, refusal)); err != nil {
 		c.String(http.StatusInternalServerError, classifyError(c, err).Detail)
+	}
+}
+
+func buildErrorNotice(c *gin.Context, refusal *apperror.Error) notice {
+	switch {
+	case refusal.Code != apperror.CodeNotFound:
+		return notice{Icon: "circle-alert", Title: "That didn’t work", Text: refusal.Detail}
+	case c.Param("token") != "":
+		return notice{
+			Icon:  "link",
+			Title: "This link doesn’t work",
+			Text:  "It may be out of date or incomplete. Use the link in the latest message from your artist, or ask them to write to you again.",
+		}
+	default:
+		return notice{Icon: "search-x", Title: "Page not found", Text: "Check that you have the whole link, or ask your artist to send it again."}
 	}
 }
 

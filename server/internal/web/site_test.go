@@ -14,14 +14,22 @@ import (
 func TestUnknownPage_SaysPageNotFound(t *testing.T) {
 	t.Parallel()
 	f := newPageFixture(t)
-	for _, target := range []string{
-		"/nobody", "/nobody/book", "/no/such/page", "/offers/unknown", "/bookings/unknown",
-		"/waitlist/unknown", "/unsubscribe/unknown", "/assets/unknown.js", "/apiary",
-	} {
+	for _, target := range []string{"/nobody", "/nobody/book", "/no/such/page", "/assets/unknown.js", "/apiary"} {
 		actual := f.openPage(target)
 
 		assert.Equal(t, http.StatusNotFound, actual.Status, target)
 		assert.Equal(t, "Page not found", actual.getText("h1"), target)
+	}
+}
+
+func TestUnknownToken_SaysLinkDoesNotWork(t *testing.T) {
+	t.Parallel()
+	f := newPageFixture(t)
+	for _, target := range []string{"/offers/unknown", "/bookings/unknown", "/waitlist/unknown", "/unsubscribe/unknown"} {
+		actual := f.openPage(target)
+
+		assert.Equal(t, http.StatusNotFound, actual.Status, target)
+		assert.Equal(t, "This link doesn’t work", actual.getText("h1"), target)
 	}
 }
 

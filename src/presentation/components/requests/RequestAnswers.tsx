@@ -1,7 +1,6 @@
 import {
   getPresetText,
   listAdditionalAnswers,
-  listAllergies,
   type RequestContent,
 } from '../../../domain/requestContent';
 import { t } from '../../i18n';
@@ -16,7 +15,7 @@ export function RequestAnswers({ request }: { request: RequestContent }) {
   const { flashDesign } = request;
   // With a flash design, `request.idea` repeats its title.
   const idea = flashDesign ? getPresetText(request, 'idea') : request.idea;
-  const allergies = listAllergies(request);
+  const allergies = request.client?.allergyWarnings ?? [];
 
   return (
     <>

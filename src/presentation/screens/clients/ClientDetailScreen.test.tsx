@@ -37,7 +37,7 @@ it('lists the requests of the client', async () => {
 });
 
 it.each([
-  [{ allergies: 'Latex' }, 'Latex'],
+  [{ allergyWarnings: ['Latex'] }, 'Latex'],
   [{ optedOut: true }, 'Opted out of messages'],
   [{ isSubmissionDenied: true }, 'Blocked'],
   [{ whatsappNumber: '+4915112345678' }, 'Hasn’t agreed to WhatsApp messages'],

@@ -1,6 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { listClientAllergies } from '../../../domain/clientAllergies';
 import { ClientContactSection } from '../../components/clients/ClientContactSection';
 import { ClientHistorySection } from '../../components/clients/ClientHistorySection';
 import { ClientMenuButton } from '../../components/clients/ClientMenuButton';
@@ -28,9 +27,6 @@ export function ClientDetailScreen({
   const refreshControl = useRefreshControl(() =>
     Promise.all([clientQuery.refetch(), history.query.refetch()]),
   );
-  const allergies = clientQuery.data
-    ? listClientAllergies(clientQuery.data, history.requests)
-    : [];
   const title = t('clients.detail.title');
 
   return (
@@ -55,11 +51,11 @@ export function ClientDetailScreen({
         >
           <ScrollContent refreshControl={refreshControl}>
             <ClientSummaryCard client={client} />
-            {allergies.length > 0 && (
+            {client.allergyWarnings.length > 0 && (
               <Notice
                 isWarning
                 title={t('clients.allergies')}
-                message={allergies.join('\n')}
+                message={client.allergyWarnings.join('\n')}
               />
             )}
             {client.isSubmissionDenied && (

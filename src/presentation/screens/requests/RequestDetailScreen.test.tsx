@@ -38,10 +38,9 @@ it('shows a custom answer under the label of its own form version', async () => 
   expect(screen.getByText('Yes, an old star')).toBeOnTheScreen();
 });
 
-it('warns of the allergies of the answer and the client record', async () => {
+it('warns of every allergy of the client', async () => {
   renderDetail({
-    answers: [buildAnswer({ presetKey: 'allergies', displayValue: 'Latex' })],
-    client: buildClient({ allergies: 'Red ink' }),
+    client: buildClient({ allergyWarnings: ['Latex', 'Red ink'] }),
   });
 
   expect(await screen.findByText('Latex Red ink')).toBeOnTheScreen();
