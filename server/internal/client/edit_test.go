@@ -68,6 +68,7 @@ func TestUpdateClient_ChangesOnlyGivenFields(t *testing.T) {
 	artist := testserver.Start(t).CreateArtist()
 	expected := createClient(artist, testserver.JSON{"name": "Maya", "email": "maya@example.com", "notes": "Prefers mornings"})
 	expected.Notes, expected.Allergies, expected.IsSubmissionDenied = "", "Latex", true
+	expected.AllergyWarnings = []string{"Latex"}
 
 	actual := patchClient(artist, expected, testserver.JSON{"notes": "", "allergies": " Latex ", "isSubmissionDenied": true})
 
