@@ -2,14 +2,15 @@ import type { Page } from '@playwright/test';
 import { buildQuestions } from '../test/factories/form';
 import { findText, openTab, pressButton } from './support/appActions';
 import { type Artist, CLIENT_EMAIL, getArtworkPath } from './support/Artist';
+import { dragCardAbove } from './support/dragAndDrop';
 import { expect, test } from './support/fixtures';
 import {
   addCustomQuestion,
   type CustomQuestion,
   openFormBuilder,
   saveForm,
-  startQuestionDrag,
 } from './support/formActions';
+import { disconnectNetwork } from './support/network';
 
 const STYLE_QUESTION: CustomQuestion = {
   label: 'Which style?',
@@ -63,8 +64,7 @@ test('a dragged question takes its new position on the public form', async ({
   await openSignedInApp();
   await openFormBuilder(page);
 
-  await startQuestionDrag(page, 'Reference images', 'Placement');
-  await page.mouse.up();
+  await dragCardAbove(page, 'Reference images', 'Placement');
   await saveForm(page);
 
   await clientPage.goto(`${artist.publicUrl}/book`);
@@ -224,7 +224,7 @@ test('a draft written offline survives a restart', async ({
 }) => {
   await openSignedInApp();
   await openFormBuilder(page);
-  await context.setOffline(true);
+  await disconnectNetwork(page);
   await addCustomQuestion(page, STYLE_QUESTION);
   await expect(findText(page, 'Unsaved changes')).toBeVisible();
   await context.setOffline(false);

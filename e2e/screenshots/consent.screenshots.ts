@@ -8,6 +8,7 @@ import {
 } from '../support/consentActions';
 import { signInAsDemoArtist } from '../support/demoLogin';
 import { test } from '../support/fixtures';
+import { disconnectNetwork } from '../support/network';
 import { captureLoadStates, captureScreen } from './capture';
 
 test('consent form editor', async ({ page, openSignedInApp }) => {
@@ -30,7 +31,6 @@ test('consent form editor', async ({ page, openSignedInApp }) => {
 
 test('record of an underage client who deleted their data', async ({
   page,
-  context,
   clientPage,
   server,
   artist,
@@ -59,8 +59,7 @@ test('record of an underage client who deleted their data', async ({
   );
   await findText(page, /^Health answers/).waitFor();
   await captureScreen(page, 'consent-record-extremes');
-  await context.setOffline(true);
-  await findText(page, 'Offline').waitFor();
+  await disconnectNetwork(page);
   await captureScreen(page, 'consent-record-offline');
 });
 

@@ -1,4 +1,3 @@
-import assert from 'node:assert';
 import { expect, type Page } from '@playwright/test';
 import { findText, openTab, pressButton } from './appActions';
 
@@ -42,25 +41,6 @@ export async function addCustomQuestion(
   await pressButton(page, 'Add custom');
   await fillQuestionEditor(page, question);
   await pressButton(page, 'Add question');
-}
-
-/** Drags the question `label` onto the question `targetLabel`, and leaves the mouse button down. */
-export async function startQuestionDrag(
-  page: Page,
-  label: string,
-  targetLabel: string,
-): Promise<void> {
-  const target = await page
-    .getByLabel(`Drag to move ${targetLabel}`)
-    .boundingBox();
-  assert(target);
-  await page.getByLabel(`Drag to move ${label}`).hover();
-  await page.mouse.down();
-  await page.mouse.move(
-    target.x + target.width / 2,
-    target.y + target.height / 2,
-    { steps: 30 },
-  );
 }
 
 export async function saveForm(page: Page): Promise<void> {
