@@ -7,9 +7,6 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-/** The `activationDistance` of the list. Without it, the list would take the iOS back swipe. */
-export const DRAG_ACTIVATION_DISTANCE = 8;
-
 interface Props {
   /** Names the item in the label of the drag handle. */
   label: string;
@@ -21,7 +18,7 @@ interface Props {
   onPress?(): void;
 }
 
-/** A row of a `DraggableFlatList`. It moves by its handle, a long press or accessibility actions. */
+/** A row of a `ReorderableList`. It moves by its handle, a long press or accessibility actions. */
 export function ReorderableCard({
   label,
   index,

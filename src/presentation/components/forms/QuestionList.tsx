@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 import type { DraftQuestion, FormDraft } from '../../../domain/formDraft';
 import { moveItem } from '../../../domain/listOrder';
@@ -10,10 +9,8 @@ import { t } from '../../i18n';
 import { storeFormDraft } from '../../store/formDraftStore';
 import { spacing } from '../../theme';
 import { EmptyState } from '../common/EmptyState';
-import {
-  DRAG_ACTIVATION_DISTANCE,
-  ReorderableCard,
-} from '../common/ReorderableCard';
+import { ReorderableCard } from '../common/ReorderableCard';
+import { ReorderableList } from '../common/ReorderableList';
 import { QuestionSummary } from './QuestionSummary';
 
 interface Props {
@@ -44,12 +41,11 @@ export function QuestionList({ draft, header }: Props) {
   }
 
   return (
-    <DraggableFlatList
+    <ReorderableList
       ref={listRef}
       data={draft.questions}
       keyExtractor={question => question.key}
       initialNumToRender={questionCount}
-      activationDistance={DRAG_ACTIVATION_DISTANCE}
       onDragEnd={({ from, to }) => storeMove(from, to)}
       containerStyle={styles.list}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}

@@ -2,12 +2,11 @@ import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
 import { moveItem } from '../../../domain/listOrder';
 import { Button } from '../../components/common/Button';
 import { Header } from '../../components/common/Header';
 import { MenuSheet } from '../../components/common/MenuSheet';
-import { DRAG_ACTIVATION_DISTANCE } from '../../components/common/ReorderableCard';
+import { ReorderableList } from '../../components/common/ReorderableList';
 import { Screen } from '../../components/common/Screen';
 import { PortfolioOrderRow } from '../../components/portfolio/PortfolioOrderRow';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
@@ -63,10 +62,9 @@ export function PortfolioOrderScreen({
         />
       }
     >
-      <DraggableFlatList
+      <ReorderableList
         data={items}
         keyExtractor={item => item.id}
-        activationDistance={DRAG_ACTIVATION_DISTANCE}
         onDragEnd={({ data }) => setItems(data)}
         containerStyle={styles.list}
         renderItem={({ item, drag, isActive }) => (
