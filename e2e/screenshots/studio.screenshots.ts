@@ -56,7 +56,6 @@ test('studio and profile editor', async ({ page, artist, openSignedInApp }) => {
   await disconnectNetwork(page);
   await captureScreen(page, 'profile-editor-offline');
   await pressButton(page, 'Back');
-  await pressButton(page, 'Discard');
   await captureScreen(page, 'studio-offline');
 });
 

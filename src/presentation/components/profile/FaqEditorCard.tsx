@@ -15,6 +15,7 @@ import { TextField } from '../common/TextField';
 interface Props {
   index: number;
   faqCount: number;
+  autoFocus: boolean;
   /** Called at each keystroke, so that correcting an error does not collapse the card. */
   onEdit(): void;
   onMove(targetIndex: number): void;
@@ -25,6 +26,7 @@ interface Props {
 export function FaqEditorCard({
   index,
   faqCount,
+  autoFocus,
   onEdit,
   onMove,
   onRemove,
@@ -50,6 +52,7 @@ export function FaqEditorCard({
       <TextField
         {...getFieldProps('question')}
         placeholder={t('profile.faqs.questionPlaceholder')}
+        autoFocus={autoFocus}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => answerRef.current?.focus()}

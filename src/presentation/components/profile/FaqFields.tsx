@@ -66,6 +66,7 @@ function FaqList({ push, remove, swap }: FieldArrayRenderProps) {
             key={index}
             index={index}
             faqCount={faqCount}
+            autoFocus={index === expandedIndex && faq.question === ''}
             onEdit={() => setExpandedIndex(index)}
             onMove={targetIndex => moveFaq(index, targetIndex)}
             onRemove={() => removeFaq(faq, index)}

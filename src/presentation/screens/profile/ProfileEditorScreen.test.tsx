@@ -2,7 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildProfile } from '../../../../test/factories/account';
 import { buildPickedFile } from '../../../../test/factories/file';
 import { buildImage } from '../../../../test/factories/portfolio';
+import { pressButton } from '../../../../test/formActions';
 import { PREVIOUS_SCREEN_TEXT, setUpTestApp } from '../../../../test/TestApp';
+import { useConnectivityStore } from '../../store/connectivityStore';
 import {
   getProfileDraft,
   setProfileDraft,
@@ -19,10 +21,6 @@ async function renderEditor(isNewArtist = false) {
   app.server.stub('patch', '/profile', profile);
   app.renderScreen('ProfileEditor', ProfileEditorScreen, { isNewArtist });
   await screen.findByLabelText('Bio');
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 /** Returns the body that the server received. */
@@ -146,4 +144,16 @@ it('saves a picked avatar at once', async () => {
   expect(app.server.listCalls('patch', '/profile')[0]?.body).toEqual({
     avatarImageId: 'avatar-1',
   });
+});
+
+it('keeps the draft when the artist leaves while offline', async () => {
+  await renderEditor();
+  fireEvent.changeText(screen.getByLabelText('Bio'), 'Blackwork');
+  useConnectivityStore.setState({ hasNetwork: false });
+  await screen.findByText('Offline');
+
+  await pressButton('Back');
+
+  await screen.findByText(PREVIOUS_SCREEN_TEXT);
+  expect(getProfileDraft()).toEqual({ bio: 'Blackwork' });
 });

@@ -14,8 +14,8 @@ import { Screen } from '../../components/common/Screen';
 import { AvatarEditor } from '../../components/profile/AvatarEditor';
 import { ProfileFields } from '../../components/profile/ProfileFields';
 import { BookingLinkCard } from '../../components/studio/BookingLinkCard';
+import { useDraftGuard } from '../../hooks/useDraftGuard';
 import { useForm } from '../../hooks/useForm';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { t } from '../../i18n';
 import type { RouteProps } from '../../navigation/routes';
 import { useProfile } from '../../providers/profile';
@@ -46,7 +46,7 @@ export function ProfileEditorScreen({
     () => computeProfileDraft(initialProfile, form.values),
     [initialProfile, form.values],
   );
-  const guard = useUnsavedChangesGuard(draft !== undefined, () =>
+  const guard = useDraftGuard(draft !== undefined, () =>
     setProfileDraft(undefined),
   );
 
