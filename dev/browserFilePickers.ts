@@ -28,6 +28,8 @@ function pickFiles(accept: string, maxCount: number): Promise<PickedFile[]> {
 
 export const browserImagePicker: ImagePicker = {
   pickImages: maxCount => pickFiles('image/jpeg,image/png', maxCount),
+  // A File does not survive the serialisation of a draft.
+  isImageReadable: async file => file.formPart instanceof Blob,
 };
 
 export const browserDocumentPicker: DocumentPicker = {

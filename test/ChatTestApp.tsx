@@ -3,6 +3,8 @@ import type { Schema } from '../src/domain/schema';
 import { useRealtimeSync } from '../src/presentation/hooks/useRealtimeSync';
 import type { RouteProps } from '../src/presentation/navigation/routes';
 import { ChatScreen } from '../src/presentation/screens/chat/ChatScreen';
+import { useChatDraftStore } from '../src/presentation/store/chatDraftStore';
+import { useOutboxStore } from '../src/presentation/store/outboxStore';
 import { buildRequest } from './factories/booking';
 import { buildMessage } from './factories/chat';
 import { setUpTestApp } from './TestApp';
@@ -29,11 +31,22 @@ export function setUpChatTestApp() {
     await screen.findAllByText(/^Today$| · Sent$/);
   }
 
+  /** Unmounts the app, and restores the chat stores from storage alone. */
+  async function restartApp(): Promise<void> {
+    screen.unmount();
+    for (const store of [useChatDraftStore, useOutboxStore]) {
+      // setState would overwrite the stored value too.
+      store.getState().draftsByKey = {};
+      await store.persist.rehydrate();
+    }
+    await openChat();
+  }
+
   beforeEach(() => {
     stubMessages([buildMessage()]);
     app.server.stub('get', '/slots', { items: [] });
     app.server.stub('post', '/requests/{id}/read-receipts', undefined);
   });
 
-  return { app, openChat, stubMessages };
+  return { app, openChat, restartApp, stubMessages };
 }

@@ -14,6 +14,8 @@ export interface OutboxMessage {
   body: string;
   createdAt: string;
   file?: PickedFile;
+  /** True if the system deleted the file before its upload. `file` is then unset. */
+  isFileMissing?: boolean;
   /** Why the last attempt failed, in the artist's words. */
   failureReason?: string;
 }

@@ -16,7 +16,10 @@ export function createFakeServices() {
       prefetchImage: jest.fn().mockResolvedValue(undefined),
       clearImages: jest.fn().mockResolvedValue(undefined),
     },
-    imagePicker: { pickImages: jest.fn().mockResolvedValue([]) },
+    imagePicker: {
+      pickImages: jest.fn().mockResolvedValue([]),
+      isImageReadable: jest.fn().mockResolvedValue(true),
+    },
     pushGateway: {
       getPermission: jest.fn().mockResolvedValue('granted'),
       requestPermission: jest.fn().mockResolvedValue('granted'),

@@ -16,6 +16,8 @@ export class PhotoAccessDeniedError extends Error {
 export interface ImagePicker {
   /** Resolves empty on cancellation. Rejects with `PhotoAccessDeniedError` without permission. */
   pickImages(maxCount: number): Promise<PickedFile[]>;
+  /** Resolves false once the system has deleted `file`, which is a temporary copy. */
+  isImageReadable(file: PickedFile): Promise<boolean>;
 }
 
 export interface DocumentPicker {

@@ -1,4 +1,6 @@
+import { Image } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
+import { buildPickedFile } from '../../../test/factories/file';
 import { PhotoAccessDeniedError } from '../../domain/device/FilePickers';
 import { nativeImagePicker } from './nativeImagePicker';
 
@@ -7,13 +9,11 @@ jest.mock('react-native-image-picker', () => ({
 }));
 
 it('returns a form part that React Native uploads by URI', async () => {
-  jest
-    .mocked(launchImageLibrary)
-    .mockResolvedValue({
-      assets: [
-        { uri: 'file:///moth.jpg', fileName: 'moth.jpg', type: 'image/jpg' },
-      ],
-    });
+  jest.mocked(launchImageLibrary).mockResolvedValue({
+    assets: [
+      { uri: 'file:///moth.jpg', fileName: 'moth.jpg', type: 'image/jpg' },
+    ],
+  });
 
   const [actual] = await nativeImagePicker.pickImages(1);
 
@@ -38,4 +38,14 @@ it('rejects when photo access is denied', async () => {
   await expect(nativeImagePicker.pickImages(1)).rejects.toThrow(
     PhotoAccessDeniedError,
   );
+});
+
+it('reports a deleted copy as unreadable', async () => {
+  jest
+    .spyOn(Image, 'getSize')
+    .mockImplementation(() => Promise.reject(new Error('ENOENT')));
+
+  await expect(
+    nativeImagePicker.isImageReadable(buildPickedFile()),
+  ).resolves.toBe(false);
 });

@@ -1,3 +1,4 @@
+import { Image } from 'react-native';
 import { type Asset, launchImageLibrary } from 'react-native-image-picker';
 import {
   type ImagePicker,
@@ -38,5 +39,12 @@ export const nativeImagePicker: ImagePicker = {
     }
     // Older Android pickers ignore selectionLimit.
     return assets.slice(0, maxCount).flatMap(toPickedFiles);
+  },
+
+  isImageReadable({ uri }) {
+    return Image.getSize(uri).then(
+      () => true,
+      () => false,
+    );
   },
 };

@@ -29,6 +29,17 @@ export function saveOutboxMessage(message: OutboxMessage): void {
   useOutboxStore.getState().setDraft(message.id, message);
 }
 
+/** Does nothing if `messageId` has left the outbox. */
+export function updateOutboxMessage(
+  messageId: string,
+  changes: Partial<OutboxMessage>,
+): void {
+  const message = useOutboxStore.getState().draftsByKey[messageId];
+  if (message) {
+    saveOutboxMessage({ ...message, ...changes });
+  }
+}
+
 export function removeOutboxMessage(messageId: string): void {
   useOutboxStore.getState().setDraft(messageId, undefined);
 }

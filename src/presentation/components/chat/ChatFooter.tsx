@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { getUnreachableReason, isDraftEmpty } from '../../../domain/chat';
 import type { Schema } from '../../../domain/schema';
 import { useNextSlotOffer } from '../../hooks/useNextSlotOffer';
@@ -14,11 +15,13 @@ export function ChatFooter({ request }: { request: Schema<'BookingRequest'> }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const draft = useChatDraft(request.id);
   const nextSlotOffer = useNextSlotOffer(request);
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const unreachableReason = getUnreachableReason(request.client);
   const shouldSuggestSlot =
     (request.status === 'new' || request.status === 'consultation') &&
     nextSlotOffer.hasSlot &&
     isDraftEmpty(draft) &&
+    !isKeyboardVisible &&
     !unreachableReason;
 
   return (

@@ -14,7 +14,7 @@ interface Props extends Pick<
   'direction' | 'body' | 'imageUrl' | 'thumbnailUrl'
 > {
   /** The body stands in for content that cannot be shown, such as a voice note. */
-  isUnsupported?: boolean;
+  isPlaceholder?: boolean;
   uploadProgress?: number;
 }
 
@@ -23,7 +23,7 @@ export function MessageBubble({
   body,
   imageUrl,
   thumbnailUrl,
-  isUnsupported = false,
+  isPlaceholder = false,
   uploadProgress,
 }: Props) {
   const navigation = useNavigation();
@@ -54,9 +54,10 @@ export function MessageBubble({
       {body !== '' && (
         <AppText
           selectable
+          aria-label={t(`chat.message.spoken.${direction}`, { text: body })}
           style={[
             hasPhoto && styles.caption,
-            isUnsupported && styles.unsupported,
+            isPlaceholder && styles.placeholder,
           ]}
         >
           {body}
@@ -79,5 +80,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   caption: { paddingHorizontal: spacing.sm, paddingVertical: 6 },
-  unsupported: { fontStyle: 'italic', color: colors.textSecondary },
+  placeholder: { fontStyle: 'italic', color: colors.textSecondary },
 });

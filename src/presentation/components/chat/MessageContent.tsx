@@ -43,7 +43,7 @@ export function MessageContent({ message }: { message: Schema<'Message'> }) {
           body={message.body}
           imageUrl={message.imageUrl}
           thumbnailUrl={message.thumbnailUrl}
-          isUnsupported={message.kind === 'unsupported'}
+          isPlaceholder={message.kind === 'unsupported'}
         />
       )}
       <DeliveryState message={message} />

@@ -10,7 +10,8 @@ import { MessageBubble } from './MessageBubble';
 import { SendFailure } from './SendFailure';
 
 export function OutboxMessageContent({ message }: { message: OutboxMessage }) {
-  const { id, requestId, body, file, failureReason } = message;
+  const { id, requestId, body, file, isFileMissing, failureReason } = message;
+  const isEmpty = body === '' && !file;
   const progress = useSendProgress(id);
   const sendMessage = useSendMessage();
   const isOffline = useIsOffline();
@@ -24,7 +25,8 @@ export function OutboxMessageContent({ message }: { message: OutboxMessage }) {
     <>
       <MessageBubble
         direction="out"
-        body={body}
+        body={isEmpty ? t('chat.message.photo') : body}
+        isPlaceholder={isEmpty}
         imageUrl={file?.uri}
         uploadProgress={progress}
       />
@@ -33,12 +35,17 @@ export function OutboxMessageContent({ message }: { message: OutboxMessage }) {
           label={t('chat.message.notSent')}
           reason={failureReason ?? t('chat.message.interrupted')}
         >
-          <Chip label={t('common.edit')} onPress={moveToDraft} />
           <Chip
-            label={t('common.retry')}
-            isDisabled={isOffline}
-            onPress={() => sendMessage(message)}
+            label={isEmpty ? t('common.remove') : t('common.edit')}
+            onPress={moveToDraft}
           />
+          {!isFileMissing && (
+            <Chip
+              label={t('common.retry')}
+              isDisabled={isOffline}
+              onPress={() => sendMessage(message)}
+            />
+          )}
         </SendFailure>
       ) : (
         <AppText variant="caption">{t('chat.message.sending')}</AppText>

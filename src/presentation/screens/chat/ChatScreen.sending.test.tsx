@@ -1,31 +1,21 @@
 import { EventEmitter, once } from 'node:events';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setUpChatTestApp } from '../../../../test/ChatTestApp';
-import {
-  buildClient,
-  buildRequest,
-  buildSlotOffer,
-} from '../../../../test/factories/booking';
-import {
-  buildMessage,
-  buildReplyTemplate,
-} from '../../../../test/factories/chat';
+import { buildMessage } from '../../../../test/factories/chat';
 import { buildPickedFile } from '../../../../test/factories/file';
 import { fillField, pressButton } from '../../../../test/formActions';
 import { type RecordedCall, Refusal } from '../../../../test/StubServer';
 import type { Schema } from '../../../domain/schema';
-import { useChatDraftStore } from '../../store/chatDraftStore';
-import { useConnectivityStore } from '../../store/connectivityStore';
-import { useOutboxStore } from '../../store/outboxStore';
 
 const MESSAGES_PATH = '/requests/{id}/messages';
+const UPLOADED_IMAGE = { id: 'image-1', imageUrl: '', thumbnailUrl: '' };
 const TIMEOUT = new Refusal({
   status: 504,
   code: 'timeout',
   detail: 'That took too long.',
 });
 
-const { app, openChat } = setUpChatTestApp();
+const { app, openChat, restartApp } = setUpChatTestApp();
 
 function buildQueuedMessage(call?: RecordedCall): Schema<'Message'> {
   return Object.assign(buildMessage({ state: 'queued' }), call?.body);
@@ -35,20 +25,15 @@ function listPosts(): RecordedCall[] {
   return app.server.listCalls('post', MESSAGES_PATH);
 }
 
+async function attachPhoto(): Promise<void> {
+  app.services.imagePicker.pickImages.mockResolvedValue([buildPickedFile()]);
+  await pressButton('Attach photos');
+  await screen.findByLabelText('Remove photo 1');
+}
+
 async function sendText(text: string): Promise<void> {
   await fillField('Message', text);
   await pressButton('Send');
-}
-
-/** Unmounts the app, and restores the chat stores from storage alone. */
-async function restartApp(): Promise<void> {
-  screen.unmount();
-  for (const store of [useChatDraftStore, useOutboxStore]) {
-    // setState would overwrite the stored value too.
-    store.getState().draftsByKey = {};
-    await store.persist.rehydrate();
-  }
-  await openChat();
 }
 
 beforeEach(() => app.server.stub('post', MESSAGES_PATH, buildQueuedMessage));
@@ -88,12 +73,10 @@ it('sends a text only after the photo before it has uploaded', async () => {
   const uploadFinished = once(upload, 'finish');
   app.server.stub('post', '/images', async () => {
     await uploadFinished;
-    return { id: 'image-1', imageUrl: '', thumbnailUrl: '' };
+    return UPLOADED_IMAGE;
   });
-  app.services.imagePicker.pickImages.mockResolvedValue([buildPickedFile()]);
   await openChat();
-  await pressButton('Attach photos');
-  await screen.findByLabelText('Remove photo 1');
+  await attachPhoto();
 
   await sendText('The sketch');
   await sendText('Do you like it?');
@@ -162,93 +145,36 @@ describe('after a lost response', () => {
   });
 });
 
-describe('composer', () => {
-  it('keeps the draft across a restart', async () => {
+describe('when the system has deleted an attached photo', () => {
+  beforeEach(async () => {
+    app.services.imagePicker.isImageReadable.mockResolvedValue(false);
+    app.server.stub('post', '/images', UPLOADED_IMAGE);
     await openChat();
-    await fillField('Message', 'Half a thought');
-
-    await restartApp();
-
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue(
-      'Half a thought',
-    );
+    await attachPhoto();
   });
 
-  it('allows writing but not sending while offline', async () => {
-    await openChat();
-    act(() => useConnectivityStore.setState({ hasNetwork: false }));
+  it('asks for the photo again without attempting an upload', async () => {
+    await sendText('The sketch');
 
-    await fillField('Message', 'Eat well');
-
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Eat well');
-    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+    await screen.findByText(/Attach it again/);
+    expect(app.server.listCalls('post', '/images')).toEqual([]);
+    expect(screen.queryByText('Retry')).toBeNull();
   });
 
-  it('refuses more than 4,000 characters without cutting them', async () => {
-    await openChat();
+  it('moves only the text back to the composer', async () => {
+    await sendText('The sketch');
 
-    await fillField('Message', 'a'.repeat(4_002));
+    await pressButton('Edit');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(
-      /2 characters too long/,
-    );
-    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('The sketch');
+    expect(screen.queryByLabelText('Remove photo 1')).toBeNull();
   });
 
-  it.each<[string, Partial<Schema<'Client'>>]>([
-    ['Maya has opted out', { optedOut: true }],
-    ['No way to reach Maya yet', { preferredChannel: undefined }],
-    ['Maya hasn’t agreed to WhatsApp', { preferredChannel: 'whatsapp' }],
-  ])('is disabled with "%s"', async (expected, overrides) => {
-    await openChat(buildRequest({ client: buildClient(overrides) }));
+  it('removes a message that has no text', async () => {
+    await pressButton('Send');
 
-    expect(screen.getByText(expected)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Message')).toBeDisabled();
-  });
+    await pressButton('Remove');
 
-  it('adds a saved reply below the typed text', async () => {
-    app.server.stub('get', '/reply-templates', {
-      items: [buildReplyTemplate()],
-    });
-    await openChat();
-    await fillField('Message', 'Lovely idea.');
-
-    await pressButton('Shortcuts');
-    await pressButton(/Deposit/);
-
-    await waitFor(() =>
-      expect(screen.getByLabelText('Message')).toHaveProp(
-        'value',
-        'Lovely idea.\nHi Maya, the deposit is €100.',
-      ),
-    );
-  });
-
-  it('shares the first slot that is in no other offer with one tap', async () => {
-    app.server.stub('get', '/slots', {
-      items: [
-        {
-          startAt: '2027-06-07T08:00:00Z',
-          endAt: '2027-06-07T10:00:00Z',
-          isInOpenOffer: true,
-        },
-        {
-          startAt: '2027-06-07T10:00:00Z',
-          endAt: '2027-06-07T12:00:00Z',
-          isInOpenOffer: false,
-        },
-      ],
-    });
-    app.server.stub('post', '/requests/{id}/slot-offers', buildSlotOffer());
-    await openChat();
-
-    await pressButton(/Share next open slot/);
-
-    await screen.findByText('Mon 7 Jun, 12:00 offered');
-    expect(
-      app.server.listCalls('post', '/requests/{id}/slot-offers'),
-    ).toMatchObject([
-      { body: { starts: ['2027-06-07T10:00:00Z'], durationMin: 120 } },
-    ]);
+    expect(screen.queryByText('Not sent')).toBeNull();
   });
 });

@@ -23,6 +23,7 @@ export const chat = {
   },
   message: {
     photo: 'Photo',
+    spoken: { in: 'Client: {{text}}', out: 'You: {{text}}' },
     openPhoto: 'Open photo',
     automated: 'Automated · {{name}}',
     receipt: 'Request receipt',
@@ -31,6 +32,7 @@ export const chat = {
     nextAttempt: 'Not through yet. We’ll try again at {{time}}.',
     sending: 'Sending',
     notSent: 'Not sent',
+    photoMissing: 'This photo is no longer available. Attach it again.',
     interrupted: 'The app closed before this was sent.',
     state: {
       queued: 'Queued',
@@ -56,7 +58,7 @@ export const chat = {
     tooLong_one: 'That’s {{count}} character too long for one message.',
     tooLong_other: 'That’s {{count}} characters too long for one message.',
     offerSlots: 'Offer slots',
-    offerSlotsHint: 'Choose up to three times and a price',
+    offerSlotsHint: 'Up to three times and a price',
   },
   nextSlot: {
     share: 'Share next open slot',
