@@ -3,6 +3,7 @@ import { findText, openTab, pressButton } from './support/appActions';
 import { type Artist, CLIENT_EMAIL } from './support/Artist';
 import { findListItem, openChat } from './support/chatActions';
 import { expect, test } from './support/fixtures';
+import { chooseRequestAction, openRequest } from './support/requestActions';
 
 const START_IN_20_DAYS = '2027-06-21T12:00:00Z';
 const START_IN_3_DAYS = '2027-06-04T12:00:00Z';
@@ -13,7 +14,7 @@ async function bookAppointment(artist: Artist, startAt: string): Promise<void> {
 
 async function openScheduledSends(page: Page): Promise<Locator> {
   await openTab(page, 'Confirmed');
-  await pressButton(page, /Maya Okafor/);
+  await openRequest(page);
   await pressButton(page, /Automated messages/);
   return page
     .getByRole('list', { name: 'Automated messages' })
@@ -55,6 +56,23 @@ test('an appointment 3 days ahead skips the week reminder', async ({
     /Pending/,
     /Pending/,
   ]);
+});
+
+test('cancelling a booking skips all its pending sends', async ({
+  artist,
+  openSignedInApp,
+  page,
+}) => {
+  await bookAppointment(artist, START_IN_20_DAYS);
+  await openSignedInApp();
+  const sends = await openScheduledSends(page);
+  await expect(sends.getByText('Pending')).toHaveCount(4);
+
+  await chooseRequestAction(page, 'Cancel booking');
+  await page.getByRole('textbox', { name: 'Message' }).waitFor();
+  await pressButton(page, 'Cancel booking');
+
+  await expect(sends.getByText('Skipped')).toHaveCount(4);
 });
 
 test('turning an automation off skips its send', async ({

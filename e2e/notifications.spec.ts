@@ -1,7 +1,8 @@
-import { findText, pressButton } from './support/appActions';
+import { findText, openTab, pressButton } from './support/appActions';
 import { CLIENT_EMAIL } from './support/Artist';
 import { findListItem, replyFromInbox } from './support/chatActions';
 import { expect, test } from './support/fixtures';
+import { fillRequestForm, sendRequestForm } from './support/publicPageActions';
 
 test.beforeEach(async ({ openSignedInApp, page }) => {
   await openSignedInApp();
@@ -11,9 +12,13 @@ test.beforeEach(async ({ openSignedInApp, page }) => {
 
 test('a submitted request appears in the New tab with a push notification that opens it', async ({
   artist,
+  clientPage,
   page,
 }) => {
-  await artist.submitRequest();
+  await clientPage.goto(`${artist.publicUrl}/book`);
+  await clientPage.getByRole('radio', { name: 'Email' }).check();
+  await fillRequestForm(clientPage);
+  await sendRequestForm(clientPage);
 
   await pressButton(page, 'Push notification: New request from Maya Okafor');
   await expect(page.getByRole('button', { name: 'Open chat' })).toBeVisible();
@@ -44,20 +49,29 @@ test('the push notification of a reply opens its chat', async ({
   await expect(findListItem(page, 'One more thing')).toBeVisible();
 });
 
-test('a burst of requests is one entry in the notification list', async ({
-  artist,
-  page,
-}) => {
-  await pressButton(page, /^Notifications/);
+test.describe('a burst of requests', () => {
+  test.beforeEach(async ({ artist, page }) => {
+    await openTab(page, 'Confirmed');
+    await pressButton(page, /^Notifications/);
+    for (const name of ['Maya', 'Jonas', 'Priya']) {
+      await artist.submitRequest({ name, email: `${name}@example.com` });
+    }
+  });
 
-  for (const name of ['Maya', 'Jonas', 'Priya']) {
-    await artist.submitRequest({ name, email: `${name}@example.com` });
-  }
+  test('is one entry in the notification list', async ({ page }) => {
+    await expect(
+      page.getByRole('button', { name: /^3 new requests/ }),
+    ).toBeVisible();
+    await expect(page.getByRole('img', { name: 'Unread' })).toHaveCount(1);
+  });
 
-  await expect(
-    page.getByRole('button', { name: /^3 new requests/ }),
-  ).toBeVisible();
-  await expect(page.getByRole('img', { name: 'Unread' })).toHaveCount(1);
+  test('leads to the New tab', async ({ page }) => {
+    await pressButton(page, /^3 new requests/);
+
+    await expect(
+      page.getByRole('tab', { name: 'New 3', selected: true }),
+    ).toBeVisible();
+  });
 });
 
 test('notification settings are saved as they change', async ({

@@ -3,13 +3,14 @@ import type { Schema } from '../../src/domain/schema';
 import { openTab, pressButton } from './appActions';
 import { type Artist, type ArtworkName, getArtworkPath } from './Artist';
 import type { DevServer } from './DevServer';
+import { openRequest } from './requestActions';
 
 export const CLIENT_WHATSAPP_NUMBER = '+4915112345678';
 
 /** Opens the chat of Maya Okafor from her row in the Requests tab `statusTab`. */
 export async function openChat(page: Page, statusTab = 'New'): Promise<void> {
   await openTab(page, statusTab);
-  await pressButton(page, /Maya Okafor/);
+  await openRequest(page);
   await pressButton(page, 'Open chat');
 }
 
