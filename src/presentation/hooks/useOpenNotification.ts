@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import type { TappedNotification } from '../../domain/device/PushGateway';
 import { useMarkNotificationsReadMutation } from '../queries/notifications';
+import { selectRequestTab } from '../store/requestTabStore';
 
 /** Returns a function that marks a notification as read and opens what it is about. */
 export function useOpenNotification(): (
@@ -21,6 +22,7 @@ export function useOpenNotification(): (
           requestId,
         });
       } else if (kind === 'newRequest') {
+        selectRequestTab('new');
         navigation.navigate('Tabs', { screen: 'Requests' }, { pop: true });
       } else {
         navigation.navigate('Notifications');

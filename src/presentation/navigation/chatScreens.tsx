@@ -9,7 +9,7 @@ import { Stack } from './routes';
 export type ChatRoutes = {
   Chat: { requestId: string };
   Automations: undefined;
-  AutomationEditor: { automation: Schema<'Automation'> };
+  AutomationEditor: { kind: Schema<'AutomationKind'> };
   ReplyTemplates: undefined;
   ReplyTemplateEditor: { replyTemplate?: Schema<'ReplyTemplate'> };
 };

@@ -10,11 +10,22 @@ import type { Schema } from '../../domain/schema';
 import { useApi } from '../providers/dependencies';
 import { invalidateBookingQueries, queryKeys } from './queryKeys';
 
-export function useAutomationsQuery() {
-  const api = useApi();
-  return useQuery({
+function getAutomationsQueryOptions(api: ApiClient) {
+  return queryOptions({
     queryKey: queryKeys.automations,
     queryFn: async () => (await api.request('get', '/automations', {})).items,
+  });
+}
+
+export function useAutomationsQuery() {
+  return useQuery(getAutomationsQueryOptions(useApi()));
+}
+
+export function useAutomationQuery(kind: Schema<'AutomationKind'>) {
+  return useQuery({
+    ...getAutomationsQueryOptions(useApi()),
+    select: automations =>
+      automations.find(automation => automation.kind === kind),
   });
 }
 

@@ -5,7 +5,7 @@ import type {
 } from '@tanstack/react-query';
 import type { Page } from './pagination';
 
-export type PagedData<Item> = InfiniteData<Page<Item>>;
+type PagedData<Item> = InfiniteData<Page<Item>>;
 
 export function mapPageItems<Item>(
   data: PagedData<Item>,

@@ -49,7 +49,7 @@ export function AutomationCard({
         icon={Pencil}
         variant="link"
         isCompact
-        onPress={() => navigation.navigate('AutomationEditor', { automation })}
+        onPress={() => navigation.navigate('AutomationEditor', { kind })}
         style={styles.editButton}
       />
     </Card>

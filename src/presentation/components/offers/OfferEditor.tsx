@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { hashKey } from '@tanstack/react-query';
 import { FormikProvider } from 'formik';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
@@ -39,13 +40,23 @@ interface Props {
   appointment?: Schema<'Appointment'>;
 }
 
+/** The server ignores a repeated ID, so only an unchanged `input` keeps the ID of `lastAttempt`. */
+function assignOfferId(
+  input: Schema<'SlotOfferInput'>,
+  lastAttempt: Schema<'SlotOfferInput'> | undefined,
+): Schema<'SlotOfferInput'> {
+  const retry = { ...input, id: lastAttempt?.id };
+  return hashKey([retry]) === hashKey([lastAttempt])
+    ? retry
+    : { ...input, id: generateId() };
+}
+
 export function OfferEditor({ title, request, appointment }: Props) {
   const navigation = useNavigation();
   const clock = useWallClock();
   const { billing } = request;
   const name = getFirstName(request.clientName);
 
-  const [offerId] = useState(generateId);
   const [durationMin, setDurationMin] = useState(
     appointment
       ? getDurationMin(appointment.startAt, appointment.endAt)
@@ -60,6 +71,8 @@ export function OfferEditor({ title, request, appointment }: Props) {
   const { selectedStarts } = selection;
   const createOffer = useCreateSlotOfferMutation(request.id);
 
+  const isReplacingOffer =
+    request.openOffer && request.openOffer.id !== createOffer.variables?.id;
   const form = useForm<PricingValues & { kind: Schema<'AppointmentKind'> }>({
     initialValues: {
       ...getPricingValues(billing),
@@ -71,8 +84,7 @@ export function OfferEditor({ title, request, appointment }: Props) {
   const guard = useUnsavedChangesGuard(form.dirty);
 
   async function sendOffer(): Promise<void> {
-    await createOffer.mutateAsync({
-      id: offerId,
+    const input = {
       starts: selectedStarts,
       durationMin,
       kind: form.values.kind,
@@ -80,7 +92,8 @@ export function OfferEditor({ title, request, appointment }: Props) {
       pricing: form.dirty
         ? toPricing(form.values, billing.currency)
         : undefined,
-    });
+    };
+    await createOffer.mutateAsync(assignOfferId(input, createOffer.variables));
     showToast(t('requests.offer.sent', { name }));
     guard.allowLeaving();
     if (navigation.isFocused()) {
@@ -126,7 +139,7 @@ export function OfferEditor({ title, request, appointment }: Props) {
               })}
             />
           )}
-          {request.openOffer && request.openOffer.id !== offerId && (
+          {isReplacingOffer && (
             <Notice message={t('requests.offer.replaceNotice', { name })} />
           )}
           {!appointment && request.status === 'confirmed' && (

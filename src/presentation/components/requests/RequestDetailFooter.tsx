@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import type { Schema } from '../../../domain/schema';
 import { useRequestActions } from '../../hooks/useRequestActions';
-import { spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { Button } from '../common/Button';
+import { UnreadDot } from '../common/UnreadDot';
 
 /** The chat opens even without `sendMessage`, because its history stays readable. */
 export function RequestDetailFooter({
@@ -13,17 +14,20 @@ export function RequestDetailFooter({
   const { controls, primaryAction, isBusy } = useRequestActions(request);
   return (
     <View style={styles.buttons}>
-      <Button
-        {...controls.sendMessage}
-        variant={primaryAction ? 'secondary' : 'primary'}
-        style={styles.chat}
-      />
+      <View style={styles.chat}>
+        <Button
+          {...controls.sendMessage}
+          variant={primaryAction ? 'secondary' : 'primary'}
+          style={styles.button}
+        />
+        {request.hasUnreadMessages && <UnreadDot style={styles.unreadDot} />}
+      </View>
       {primaryAction && (
         <Button
           {...controls[primaryAction]}
           isBusy={isBusy}
           needsConnection
-          style={styles.primary}
+          style={[styles.button, styles.primary]}
         />
       )}
     </View>
@@ -32,6 +36,17 @@ export function RequestDetailFooter({
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  chat: { flexGrow: 1, paddingHorizontal: spacing.xs },
-  primary: { flexGrow: 2, paddingHorizontal: spacing.xs },
+  button: { paddingHorizontal: spacing.xs },
+  chat: { flexGrow: 1 },
+  primary: { flexGrow: 2 },
+  unreadDot: {
+    position: 'absolute',
+    top: -spacing.xs,
+    right: -spacing.xs,
+    width: 17,
+    height: 17,
+    borderWidth: 3,
+    borderColor: colors.screen,
+    pointerEvents: 'none',
+  },
 });

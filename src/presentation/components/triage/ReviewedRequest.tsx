@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { listRequestPhotos } from '../../../domain/requestContent';
 import type { Schema } from '../../../domain/schema';
 import { t } from '../../i18n';
@@ -22,6 +23,11 @@ export function ReviewedRequest({
   const query = useTransientRequestQuery(summary.id);
   const request = query.data ?? summary;
   const clock = useWallClock();
+
+  // The focus of a screen reader stays on the decision button while the request changes.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(summary.clientName);
+  }, [summary.clientName]);
 
   return (
     <ScrollContent contentContainerStyle={styles.content}>

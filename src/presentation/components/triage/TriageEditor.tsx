@@ -3,8 +3,10 @@ import { type PropsWithChildren, useRef } from 'react';
 import { object } from 'yup';
 import type { Schema } from '../../../domain/schema';
 import { t } from '../../i18n';
+import { formatTriageOutcome } from '../../i18n/requestText';
 import { useStatusMessageTemplatesQuery } from '../../queries/statusMessageTemplates';
 import { useApplyTriageMutation } from '../../queries/triage';
+import { hideToast } from '../../store/toastStore';
 import { EditorScreen } from '../common/EditorScreen';
 import { Notice } from '../common/Notice';
 import { QueryScreen } from '../common/QueryScreen';
@@ -49,10 +51,12 @@ export function TriageEditor({
       declineMessage: message,
     });
     onApplied?.();
-    return t('triage.results.toast');
+    return formatTriageOutcome(resultsRef.current);
   }
 
   function showResults(): void {
+    // The results screen has the text of the toast as its heading.
+    hideToast();
     navigation.dispatch(StackActions.popToTop());
     navigation.navigate('TriageResults', { results: resultsRef.current });
   }

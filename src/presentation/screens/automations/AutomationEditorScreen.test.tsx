@@ -7,7 +7,10 @@ const app = setUpTestApp();
 const automation = buildAutomation({ enabled: false });
 
 function openEditor() {
-  app.renderScreen('AutomationEditor', AutomationEditorScreen, { automation });
+  app.server.stub('get', '/automations', { items: [automation] });
+  app.renderScreen('AutomationEditor', AutomationEditorScreen, {
+    kind: automation.kind,
+  });
   return screen.findByLabelText('Message');
 }
 

@@ -1,14 +1,19 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { object } from 'yup';
 import { MAX_MESSAGE_LENGTH } from '../../../domain/messageText';
+import type { Schema } from '../../../domain/schema';
 import { TemplateField } from '../../components/automations/TemplateField';
 import { Button } from '../../components/common/Button';
 import { EditorScreen } from '../../components/common/EditorScreen';
+import { QueryScreen } from '../../components/common/QueryScreen';
 import { t } from '../../i18n';
 import { formatAutomationSchedule } from '../../i18n/automationText';
 import type { RouteProps } from '../../navigation/routes';
 import { useWallClock } from '../../providers/profile';
-import { useUpdateAutomationMutation } from '../../queries/automations';
+import {
+  useAutomationQuery,
+  useUpdateAutomationMutation,
+} from '../../queries/automations';
 import { createRequiredTextSchema } from '../../validation/fieldSchemas';
 
 const automationSchema = object({
@@ -18,12 +23,17 @@ const automationSchema = object({
 export function AutomationEditorScreen({
   route,
 }: RouteProps<'AutomationEditor'>) {
-  const { kind, enabled, template, defaultTemplate } = route.params.automation;
+  const { kind } = route.params;
+  const query = useAutomationQuery(kind);
   const clock = useWallClock();
   const update = useUpdateAutomationMutation(kind);
   const name = t(`automations.kind.${kind}`);
 
-  return (
+  const renderEditor = ({
+    enabled,
+    template,
+    defaultTemplate,
+  }: Schema<'Automation'>) => (
     <EditorScreen
       title={name}
       subtitle={formatAutomationSchedule(clock, kind)}
@@ -49,5 +59,11 @@ export function AutomationEditorScreen({
         </>
       )}
     </EditorScreen>
+  );
+
+  return (
+    <QueryScreen query={query} title={name} shape="fields">
+      {automation => automation && renderEditor(automation)}
+    </QueryScreen>
   );
 }

@@ -44,6 +44,6 @@ it('opens the editor', () => {
   fireEvent.press(screen.getByText('Edit message'));
 
   expect(app.navigations).toMatchObject([
-    { name: 'AutomationEditor', params: { automation } },
+    { name: 'AutomationEditor', params: { kind: 'week' } },
   ]);
 });

@@ -50,7 +50,7 @@ async function selectTimes(...times: string[]) {
 async function sendAndReadBody() {
   await pressByRole('button', /^Send/);
   await screen.findByText(PREVIOUS_SCREEN_TEXT);
-  return app.server.listCalls('post', OFFERS_PATH)[0]?.body;
+  return app.server.listCalls('post', OFFERS_PATH).at(-1)?.body;
 }
 
 it('sends the selected starts with the suggested duration', async () => {
@@ -100,6 +100,33 @@ it('drops a selected start that the server refuses as taken', async () => {
   await pressByRole('button', 'Send 2 slots');
 
   expect(await screen.findByText('Send 1 slot')).toBeOnTheScreen();
+});
+
+describe('after a lost response', () => {
+  let firstOfferId: string;
+
+  beforeEach(async () => {
+    app.server.stub('post', OFFERS_PATH, ({ body }) => {
+      firstOfferId = Object.assign(buildSlotOffer(), body).id;
+      return new Refusal({ status: 504, code: 'timeout', detail: 'Too slow.' });
+    });
+    renderOffer();
+    await selectTimes('10:00');
+    await pressByRole('button', 'Send 1 slot');
+    await screen.findByText('Too slow.');
+    await screen.findByRole('button', { name: 'Send 1 slot', disabled: false });
+    app.server.stub('post', OFFERS_PATH, buildSlotOffer());
+  });
+
+  it('repeats the same offer under the same ID', async () => {
+    expect(await sendAndReadBody()).toHaveProperty('id', firstOfferId);
+  });
+
+  it('sends a changed offer under a new ID', async () => {
+    await selectTimes('11:00');
+
+    expect(await sendAndReadBody()).not.toHaveProperty('id', firstOfferId);
+  });
 });
 
 it('sends the price and deposit in minor units', async () => {

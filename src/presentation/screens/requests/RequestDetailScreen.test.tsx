@@ -46,6 +46,12 @@ it('warns of every allergy of the client', async () => {
   expect(await screen.findByText('Latex Red ink')).toBeOnTheScreen();
 });
 
+it('shows that the chat has an unread reply', async () => {
+  renderDetail({ hasUnreadMessages: true });
+
+  expect(await screen.findByLabelText('Unread')).toBeOnTheScreen();
+});
+
 it('opens every photo in the viewer, at the pressed one', async () => {
   const urls = ['/a.jpg', '/b.jpg', '/c.jpg', '/d.jpg'];
   renderDetail({

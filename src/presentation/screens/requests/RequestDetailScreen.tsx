@@ -41,7 +41,9 @@ export function RequestDetailScreen({ route }: RouteProps<'RequestDetail'>) {
       shape="detail"
     >
       {request => (
+        // A tapped notification can swap the request under the mounted screen.
         <Screen
+          key={request.id}
           header={<RequestDetailHeader request={request} />}
           footer={<RequestDetailFooter request={request} />}
           savedAt={query.dataUpdatedAt}

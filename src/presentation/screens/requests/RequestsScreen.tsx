@@ -6,7 +6,6 @@ import {
   countTabRequests,
   getTabStatuses,
   REQUEST_TABS,
-  type RequestTab,
 } from '../../../domain/requestTabs';
 import { EmailVerificationPrompt } from '../../components/auth/EmailVerificationPrompt';
 import { IconButton } from '../../components/common/IconButton';
@@ -26,11 +25,15 @@ import { t } from '../../i18n';
 import { useRequestCountsQuery } from '../../queries/requestCounts';
 import { useRequestListQuery } from '../../queries/requestList';
 import { useRequestFilterStore } from '../../store/requestFilterStore';
+import {
+  selectRequestTab,
+  useRequestTabStore,
+} from '../../store/requestTabStore';
 import { spacing } from '../../theme';
 
 export function RequestsScreen() {
   const navigation = useNavigation();
-  const [tab, setTab] = useState<RequestTab>('new');
+  const { tab } = useRequestTabStore();
   const [search, setSearch] = useState('');
   const criteria = useRequestFilterStore();
   const filter = search
@@ -59,7 +62,7 @@ export function RequestsScreen() {
     return hasCriteria && counts && countTabRequests(counts, tab) > 0 ? (
       <NoMatchesState />
     ) : (
-      <EmptyTabState tab={tab} onSelectTab={setTab} />
+      <EmptyTabState tab={tab} onSelectTab={selectRequestTab} />
     );
   }
 
@@ -85,7 +88,7 @@ export function RequestsScreen() {
           </View>
         )}
         {!search && (
-          <StatusTabs value={tab} counts={counts} onChange={setTab} />
+          <StatusTabs value={tab} counts={counts} onChange={selectRequestTab} />
         )}
         {hasCriteria && <FilterChips criteria={criteria} />}
       </View>

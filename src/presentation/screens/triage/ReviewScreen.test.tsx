@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildRequest } from '../../../../test/factories/booking';
 import { buildNamedRequests } from '../../../../test/factories/requestContent';
 import { pressByRole } from '../../../../test/pressByRole';
@@ -27,6 +28,16 @@ it('shows the next request in the same frame as a decision', async () => {
   await pressByRole('button', 'Decline');
 
   expect(screen.getByRole('heading', { name: 'Ben' })).toBeOnTheScreen();
+});
+
+it('announces the next request to a screen reader', async () => {
+  renderReview('Ada', 'Cleo');
+
+  await pressByRole('button', 'Decline');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Cleo',
+  );
 });
 
 it('prefetches the three requests after the current one', async () => {

@@ -13,6 +13,7 @@ import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { t } from '../../i18n';
+import { formatTriageOutcome } from '../../i18n/requestText';
 import type { RouteProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 
@@ -45,11 +46,10 @@ export function TriageResultsScreen({
   route,
 }: RouteProps<'TriageResults'>) {
   const { results } = route.params;
-  const appliedCount = results.filter(result => result.isApplied).length;
   const notifiedCount = results.filter(
     result => result.isClientNotified,
   ).length;
-  const isComplete = appliedCount === results.length;
+  const isComplete = results.every(result => result.isApplied);
 
   return (
     <Screen
@@ -63,14 +63,7 @@ export function TriageResultsScreen({
         ListHeaderComponent={
           <EmptyState
             icon={isComplete ? CheckCheck : TriangleAlert}
-            title={
-              isComplete
-                ? t('triage.results.allApplied', { count: appliedCount })
-                : t('triage.results.someApplied', {
-                    count: appliedCount,
-                    total: results.length,
-                  })
-            }
+            title={formatTriageOutcome(results)}
             message={t('triage.results.notified', { count: notifiedCount })}
           />
         }

@@ -85,11 +85,10 @@ export const triage = {
     submit_one: 'Decline {{count}} request',
     submit_other: 'Decline {{count}} requests',
     notice:
-      'Only the clients you decline get the message, each on their own. A declined request can’t be reopened.',
+      'A declined request can’t be reopened. Each client you decline gets their own copy of any message.',
   },
   results: {
     title: 'Outcome',
-    toast: 'Finished',
     allApplied_one: '{{count}} request updated',
     allApplied_other: '{{count}} requests updated',
     someApplied: '{{count}} of {{total}} requests updated',
