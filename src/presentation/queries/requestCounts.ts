@@ -1,16 +1,12 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
-import type { ApiClient } from '../../data/api/ApiClient';
+import { useQuery } from '@tanstack/react-query';
 import { useApi } from '../providers/dependencies';
 import { queryKeys } from './queryKeys';
 
-export function getRequestCountsQueryOptions(api: ApiClient) {
-  return queryOptions({
+export function useRequestCountsQuery() {
+  const api = useApi();
+  return useQuery({
     queryKey: queryKeys.requestCounts,
     queryFn: () => api.request('get', '/request-counts', {}),
     meta: { persistence: 'always' },
   });
-}
-
-export function useRequestCountsQuery() {
-  return useQuery(getRequestCountsQueryOptions(useApi()));
 }
