@@ -84,17 +84,19 @@ export function DepositActions({
         style={styles.action}
       />
 
-      <Button
-        label={t('common.cancel')}
-        accessibilityLabel={t('deposits.actions.cancelBooking', textValues)}
-        variant={depositState === 'overdue' ? 'danger' : 'secondary'}
-        isCompact
-        needsConnection
-        onPress={() =>
-          navigation.navigate('CloseRequest', { requestId, to: 'cancelled' })
-        }
-        style={styles.action}
-      />
+      {depositState === 'overdue' && (
+        <Button
+          label={t('deposits.actions.cancel')}
+          accessibilityLabel={t('deposits.actions.cancelLabel', textValues)}
+          variant="danger"
+          isCompact
+          needsConnection
+          onPress={() =>
+            navigation.navigate('CloseRequest', { requestId, to: 'cancelled' })
+          }
+          style={styles.action}
+        />
+      )}
     </View>
   );
 }

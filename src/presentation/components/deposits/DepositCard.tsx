@@ -30,7 +30,7 @@ export const DepositCard = memo(
           <Thumbnail url={deposit.thumbnailUrl} name={clientName} size={60} />
           <View style={styles.text}>
             <View style={styles.titleLine}>
-              <AppText variant="barTitle" numberOfLines={1} style={styles.text}>
+              <AppText variant="barTitle" numberOfLines={2} style={styles.text}>
                 {clientName}
               </AppText>
               <AppText variant="barTitle">

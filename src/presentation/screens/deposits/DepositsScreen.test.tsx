@@ -79,10 +79,16 @@ it('disables Remind when the server allows no reminder', async () => {
   expect(screen.getByRole('button', { name: 'Remind' })).toBeDisabled();
 });
 
+it('offers no cancellation before the deposit is overdue', async () => {
+  await renderDeposits();
+
+  expect(screen.queryByText('Cancel booking')).toBeNull();
+});
+
 it.each(['Mark received', 'Remind', 'Cancel Maya’s booking'])(
   'disables %s while offline',
   async name => {
-    await renderDeposits();
+    await renderDeposits(buildDeposit({ depositState: 'overdue' }));
 
     act(() => useConnectivityStore.setState({ hasNetwork: false }));
 

@@ -57,7 +57,8 @@ export const deposits = {
     received: '{{amount}} received from {{name}}',
     remind: 'Remind',
     reminded: 'Reminder sent to {{name}}',
-    cancelBooking: 'Cancel {{name}}’s booking',
+    cancel: 'Cancel booking',
+    cancelLabel: 'Cancel {{name}}’s booking',
   },
   payment: {
     kindLabel: 'Type',
