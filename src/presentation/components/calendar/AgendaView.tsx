@@ -12,7 +12,7 @@ import { t } from '../../i18n';
 import { formatRelativeDate } from '../../i18n/timeText';
 import { useWallClock } from '../../providers/profile';
 import type { ScheduleQuery } from '../../queries/schedule';
-import { colors, spacing, typography } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
@@ -96,16 +96,23 @@ export function AgendaView({ query, onShowMore }: Props) {
     return <QueryFallback query={query} shape="rows" />;
   }
   return (
-    // AgendaList keeps its first dayFormatter, so it remounts when the result would change.
+    // AgendaList keeps its first renderSectionHeader, so it remounts when the result would change.
     <CalendarProvider key={`${today} ${clock.timezone}`} date={today}>
       <AgendaList
         sections={sections}
         renderItem={renderItem}
         keyExtractor={({ key }: { key: string }) => key}
         avoidDateUpdates
-        markToday={false}
-        dayFormatter={date => formatRelativeDate(clock, date)}
-        sectionStyle={styles.sectionTitle}
+        // AgendaList passes the section title, although it declares the argument of SectionList.
+        renderSectionHeader={(date: unknown) => (
+          <AppText
+            role="heading"
+            variant="bodyStrong"
+            style={styles.sectionTitle}
+          >
+            {formatRelativeDate(clock, String(date))}
+          </AppText>
+        )}
         refreshControl={refreshControl}
         ListEmptyComponent={AgendaEmptyState}
         ListFooterComponent={
@@ -118,13 +125,9 @@ export function AgendaView({ query, onShowMore }: Props) {
 
 const styles = StyleSheet.create({
   sectionTitle: {
-    ...typography.bodyStrong,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.sm,
-    paddingLeft: spacing.gutter,
-    color: colors.text,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.gutter,
     backgroundColor: colors.screen,
-    textTransform: 'none',
   },
   item: { paddingHorizontal: spacing.gutter, paddingBottom: 10 },
   footer: { alignItems: 'center', padding: spacing.lg },

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { isAppointment, type ScheduleEntry } from '../../../domain/daySchedule';
 import type { LocalDate } from '../../../domain/WallClock';
+import { arePropsDeepEqual } from '../common/arePropsDeepEqual';
 import { AppointmentRow } from './AppointmentRow';
 import { BlockRow } from './BlockRow';
 
@@ -9,10 +10,12 @@ interface Props {
   date: LocalDate;
 }
 
-export const ScheduleEntryRow = memo(({ entry, date }: Props) =>
-  isAppointment(entry) ? (
-    <AppointmentRow appointment={entry} date={date} />
-  ) : (
-    <BlockRow block={entry} date={date} />
-  ),
+export const ScheduleEntryRow = memo(
+  ({ entry, date }: Props) =>
+    isAppointment(entry) ? (
+      <AppointmentRow appointment={entry} date={date} />
+    ) : (
+      <BlockRow block={entry} date={date} />
+    ),
+  arePropsDeepEqual,
 );

@@ -10,6 +10,7 @@ import {
 import { MonthView } from '../../components/calendar/MonthView';
 import { Header } from '../../components/common/Header';
 import { Screen } from '../../components/common/Screen';
+import { useTimeDerivedValue } from '../../hooks/useTimeDerivedValue';
 import { t } from '../../i18n';
 import { useWallClock } from '../../providers/profile';
 import { AGENDA_MONTH_COUNT } from '../../queries/calendarPrefetch';
@@ -30,7 +31,7 @@ export function CalendarScreen() {
   const [agendaMonthCount, setAgendaMonthCount] = useState(AGENDA_MONTH_COUNT);
 
   const isAgenda = mode === 'agenda';
-  const today = clock.getToday();
+  const today = useTimeDerivedValue(() => clock.getToday());
   const date = isAgenda ? today : (pickedDate ?? today);
   const query = useScheduleQuery(date, isAgenda ? agendaMonthCount : 1);
 
