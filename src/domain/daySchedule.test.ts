@@ -62,6 +62,23 @@ describe('suggestStart', () => {
     expect(clock.formatTime(suggestStart(clock, day, 120))).toBe('14:00');
   });
 
+  it('leaves the buffer after an appointment', () => {
+    const day = {
+      ...buildMonday([buildAppointment(buildPeriod(10, 12))]),
+      bufferMin: 30,
+    };
+
+    expect(clock.formatTime(suggestStart(clock, day, 120))).toBe('12:30');
+  });
+
+  it('uses the time of a no-show', () => {
+    const day = buildMonday([
+      buildAppointment({ ...buildPeriod(10, 12), isNoShow: true }),
+    ]);
+
+    expect(clock.formatTime(suggestStart(clock, day, 120))).toBe('10:00');
+  });
+
   it('stays on a day that has no gap', () => {
     expect(suggestStart(clock, buildMonday([buildBlock()]), 120)).toBe(
       '2027-06-07T08:00:00.000Z',

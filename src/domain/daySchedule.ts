@@ -28,6 +28,8 @@ export interface DaySchedule {
   /** The entries that overlap the day, ordered by start. */
   entries: ScheduleEntry[];
   bookedMin: number;
+  /** The time that is kept free before and after each appointment. */
+  bufferMin: number;
   /** Whether blocks cover all of `hours`, or all of a day off. */
   isBlocked: boolean;
 }
@@ -41,6 +43,11 @@ export function isAppointment(
   return 'requestId' in entry;
 }
 
+/** A no-show stays in the calendar, but its time can be booked again. */
+export function isTimeReserved(entry: ScheduleEntry): boolean {
+  return !isAppointment(entry) || !entry.isNoShow;
+}
+
 export function isBefore(first: string, second: string): boolean {
   return Date.parse(first) < Date.parse(second);
 }
@@ -50,6 +57,10 @@ export function hasOverlap(first: Period, second: Period): boolean {
     isBefore(first.startAt, second.endAt) &&
     isBefore(second.startAt, first.endAt)
   );
+}
+
+function compareStarts(first: Period, second: Period): number {
+  return Date.parse(first.startAt) - Date.parse(second.startAt);
 }
 
 /** Returns the part of `period` that falls on `date`. */
@@ -76,6 +87,13 @@ function toPeriod(
   return {
     startAt: clock.getInstant(date, hours.startMin),
     endAt: clock.getInstant(date, hours.endMin),
+  };
+}
+
+function padPeriod({ startAt, endAt }: Period, paddingMin: number): Period {
+  return {
+    startAt: addMinutes(startAt, -paddingMin),
+    endAt: addMinutes(endAt, paddingMin),
   };
 }
 
@@ -106,11 +124,10 @@ export function buildDaySchedule(
   const dayPeriod = toPeriod(clock, date, WHOLE_DAY);
   const entries = allEntries
     .filter(entry => hasOverlap(entry, dayPeriod))
-    .sort(
-      (first, second) => Date.parse(first.startAt) - Date.parse(second.startAt),
-    );
+    .sort(compareStarts);
   const bookedMin = entries
-    .filter(entry => isAppointment(entry) && !entry.isNoShow)
+    .filter(isAppointment)
+    .filter(isTimeReserved)
     .map(entry => clipToDay(clock, entry, date))
     .reduce((sum, part) => sum + getDurationMin(part.startAt, part.endAt), 0);
   const openPeriod = hours ? toPeriod(clock, date, hours) : dayPeriod;
@@ -120,7 +137,8 @@ export function buildDaySchedule(
     1,
   );
   const isBlocked = !isBefore(firstUnblockedAt, openPeriod.endAt);
-  return { date, hours, entries, bookedMin, isBlocked };
+  const { bufferMin } = availability;
+  return { date, hours, entries, bookedMin, bufferMin, isBlocked };
 }
 
 export function isWithinHours(
@@ -141,8 +159,9 @@ export function suggestStart(
   {
     date,
     entries,
+    bufferMin,
     hours = DEFAULT_OPENING_HOURS,
-  }: Pick<DaySchedule, 'date' | 'entries' | 'hours'>,
+  }: Pick<DaySchedule, 'date' | 'entries' | 'bufferMin' | 'hours'>,
   durationMin: number,
 ): string {
   const elapsedMin =
@@ -153,6 +172,10 @@ export function suggestStart(
     date,
     Math.max(hours.startMin, nextStepMin),
   );
-  const gapStartAt = findGapStart(entries, earliestAt, durationMin);
+  const busyPeriods = entries
+    .filter(isTimeReserved)
+    .map(entry => (isAppointment(entry) ? padPeriod(entry, bufferMin) : entry))
+    .sort(compareStarts);
+  const gapStartAt = findGapStart(busyPeriods, earliestAt, durationMin);
   return clock.getDate(gapStartAt) === date ? gapStartAt : earliestAt;
 }

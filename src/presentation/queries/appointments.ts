@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 import type { ApiClient } from '../../data/api/ApiClient';
 import { getUpcomingRange, type TimeRange } from '../../domain/calendarRange';
+import { isTimeReserved } from '../../domain/daySchedule';
 import type { Schema } from '../../domain/schema';
 import { useApi } from '../providers/dependencies';
 import { useWallClock } from '../providers/profile';
@@ -37,7 +38,7 @@ export function useOverlappingAppointmentsQuery(range: TimeRange) {
   return useQuery({
     queryKey: [...queryKeys.appointments, 'overlap', range],
     queryFn: () => fetchAppointments(api, range),
-    select: appointments => appointments.filter(({ isNoShow }) => !isNoShow),
+    select: appointments => appointments.filter(isTimeReserved),
     gcTime: 0,
     meta: { persistence: 'never' },
   });

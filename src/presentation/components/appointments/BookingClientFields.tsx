@@ -1,6 +1,10 @@
 import { useFormikContext } from 'formik';
 import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
+import {
+  getContactAddress,
+  hasUsableChannel,
+} from '../../../domain/clientContact';
 import { t } from '../../i18n';
 import { useClientQuery } from '../../queries/clients';
 import { listReachableChannels } from '../../validation/clientContactForm';
@@ -12,10 +16,8 @@ import { ChipRow } from '../common/ChipRow';
 import { InlineQueryFallback } from '../common/InlineQueryFallback';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
-import {
-  NotifyClientField,
-  UnreachableClientNotice,
-} from './NotifyClientField';
+import { NotifyClientField } from './NotifyClientField';
+import { UnreachableClientNotice } from './UnreachableClientNotice';
 
 function MessagingField({ hasChannel }: { hasChannel: boolean }) {
   return (
@@ -39,22 +41,21 @@ function ExistingClientFields({
   if (!query.data) {
     return <InlineQueryFallback query={query} />;
   }
-  const { name, email, whatsappNumber, preferredChannel, optedOut } =
-    query.data;
+  const client = query.data;
   return (
     <>
       <ListGroup>
         <ListRow
           icon={User}
-          title={name}
-          subtitle={preferredChannel === 'email' ? email : whatsappNumber}
+          title={client.name}
+          subtitle={getContactAddress(client)}
           onPress={onPress}
         />
       </ListGroup>
-      {optedOut ? (
+      {client.optedOut ? (
         <UnreachableClientNotice />
       ) : (
-        <MessagingField hasChannel={preferredChannel !== undefined} />
+        <MessagingField hasChannel={hasUsableChannel(client)} />
       )}
     </>
   );

@@ -4,6 +4,7 @@ import {
   hasOverlap,
   isAppointment,
   isBefore,
+  isTimeReserved,
   isWithinHours,
   type Period,
   type ScheduleEntry,
@@ -95,20 +96,22 @@ export function DayPreview({ period, excludedId }: Props) {
   }
 
   const entries = day.entries.filter(
-    entry =>
-      entry.id !== excludedId && !(isAppointment(entry) && entry.isNoShow),
+    entry => entry.id !== excludedId && isTimeReserved(entry),
   );
-  const conflict = entries
+  const conflicts = entries
     .filter(isAppointment)
-    .find(entry => hasOverlap(entry, period));
-  const message = conflict
+    .filter(entry => hasOverlap(entry, period));
+  const [firstConflict] = conflicts;
+  const message = firstConflict
     ? t('appointments.dayPreview.appointmentOverlap', {
-        name: conflict.clientName,
+        name: firstConflict.clientName,
+        count: conflicts.length,
       })
     : describeCaveat(clock, day, period);
 
   function renderEntry(entry: ScheduleEntry) {
     const part = clipToDay(clock, entry, date);
+    const isConflict = conflicts.some(({ id }) => id === entry.id);
     return (
       <PreviewLine
         key={entry.id}
@@ -118,13 +121,13 @@ export function DayPreview({ period, excludedId }: Props) {
             : formatTimeRange(clock, part)
         }
         label={isAppointment(entry) ? entry.clientName : describeBlock(entry)}
-        color={entry === conflict ? 'danger' : 'textSecondary'}
+        color={isConflict ? 'danger' : 'textSecondary'}
       />
     );
   }
 
   return (
-    <Card variant={conflict ? 'danger' : 'solid'} style={styles.card}>
+    <Card variant={firstConflict ? 'danger' : 'solid'} style={styles.card}>
       <View style={styles.heading}>
         <AppText variant="bodyStrong">
           {clock.formatPattern(date, 'dddd D')}
@@ -145,7 +148,7 @@ export function DayPreview({ period, excludedId }: Props) {
       {(message !== undefined || entries.length === 0) && (
         <AppText
           variant="secondary"
-          color={conflict && 'danger'}
+          color={firstConflict && 'danger'}
           aria-live="polite"
         >
           {message ?? t('appointments.dayPreview.empty')}

@@ -1,24 +1,12 @@
 import { useField } from 'formik';
-import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { t } from '../../i18n';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
-import { Notice } from '../common/Notice';
 import { Toggle } from '../common/Toggle';
 
 interface Props {
   enabledText: string;
   disabledText?: string;
-}
-
-/** Takes the place of the message fields when the client has no contact or has opted out. */
-export function UnreachableClientNotice() {
-  return (
-    <Notice
-      icon={MessageCircleOff}
-      message={t('appointments.notification.unreachable')}
-    />
-  );
 }
 
 /** Edits `notifyClient` in the surrounding form. */

@@ -34,7 +34,8 @@ export function SuggestedStartLoader({
     return children(startAt);
   }
   if (day || error || isOffline) {
-    setStartAt(suggestStart(clock, day ?? { date, entries: [] }, durationMin));
+    const emptyDay = { date, entries: [], bufferMin: 0 };
+    setStartAt(suggestStart(clock, day ?? emptyDay, durationMin));
   }
   return (
     <Screen header={<Header title={title} />}>

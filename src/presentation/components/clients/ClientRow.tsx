@@ -1,9 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getContactAddress } from '../../../domain/clientContact';
 import type { Schema } from '../../../domain/schema';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
+import { arePropsDeepEqual } from '../common/arePropsDeepEqual';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Thumbnail } from '../common/Thumbnail';
@@ -15,8 +17,6 @@ interface Props {
 
 export const ClientRow = memo(({ client, onPress }: Props) => {
   const { hasAllergies, isSubmissionDenied, noShowCount } = client;
-  const contact =
-    client.preferredChannel === 'email' ? client.email : client.whatsappNumber;
 
   return (
     <Card onPress={() => onPress(client)} style={styles.card}>
@@ -26,7 +26,7 @@ export const ClientRow = memo(({ client, onPress }: Props) => {
           {client.name}
         </AppText>
         <AppText variant="secondary" numberOfLines={1}>
-          {contact ?? t('clients.noContact')}
+          {getContactAddress(client) ?? t('clients.noContact')}
         </AppText>
         {(hasAllergies || isSubmissionDenied || noShowCount > 0) && (
           <View style={styles.badges}>
@@ -45,7 +45,7 @@ export const ClientRow = memo(({ client, onPress }: Props) => {
       </View>
     </Card>
   );
-});
+}, arePropsDeepEqual);
 
 const styles = StyleSheet.create({
   card: {

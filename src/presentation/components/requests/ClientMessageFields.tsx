@@ -5,13 +5,11 @@ import { string } from 'yup';
 import { MAX_MESSAGE_LENGTH } from '../../../domain/messageText';
 import { t } from '../../i18n';
 import { createTextSchema } from '../../validation/fieldSchemas';
+import { NotifyClientField } from '../appointments/NotifyClientField';
 import { ReplyTemplateSheet } from '../chat/ReplyTemplateSheet';
 import { TemplateField } from '../automations/TemplateField';
 import { Button } from '../common/Button';
-import { ListGroup } from '../common/ListGroup';
-import { ListRow } from '../common/ListRow';
 import { TextField } from '../common/TextField';
-import { Toggle } from '../common/Toggle';
 
 export interface ClientMessageValues {
   notifyClient: boolean;
@@ -55,23 +53,7 @@ export function ClientMessageFields({
 
   return (
     <>
-      <ListGroup>
-        <ListRow
-          title={t('requests.clientMessage.toggle')}
-          subtitle={
-            values.notifyClient
-              ? t('requests.clientMessage.toggleOn')
-              : t('requests.clientMessage.toggleOff')
-          }
-          accessory={
-            <Toggle
-              label={t('requests.clientMessage.toggle')}
-              value={values.notifyClient}
-              onChange={isOn => setFieldValue('notifyClient', isOn)}
-            />
-          }
-        />
-      </ListGroup>
+      <NotifyClientField enabledText={t('requests.clientMessage.toggleOn')} />
       {values.notifyClient && (
         <>
           {isTemplate ? (

@@ -1,6 +1,6 @@
 import { object } from 'yup';
 import { AppointmentSummary } from '../../components/appointments/AppointmentSummary';
-import { UnreachableClientNotice } from '../../components/appointments/NotifyClientField';
+import { UnreachableClientNotice } from '../../components/appointments/UnreachableClientNotice';
 import { EditorScreen } from '../../components/common/EditorScreen';
 import { Notice } from '../../components/common/Notice';
 import { QueryScreen } from '../../components/common/QueryScreen';

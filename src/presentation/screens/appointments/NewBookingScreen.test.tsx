@@ -51,6 +51,18 @@ it('books an existing client by ID alone', async () => {
   expect(actual).not.toHaveProperty('client');
 });
 
+it('promises no confirmation to a WhatsApp client without consent', async () => {
+  app.server.stub(
+    'get',
+    '/clients/{id}',
+    buildClient({ preferredChannel: 'whatsapp', hasWhatsappConsent: false }),
+  );
+
+  app.renderScreen('NewBooking', NewBookingScreen, { clientId: 'client-1' });
+
+  expect(await screen.findByText(/^Nothing is sent without/)).toBeOnTheScreen();
+});
+
 it('starts with the kind of the route', async () => {
   app.renderScreen('NewBooking', NewBookingScreen, { kind: 'touchUp' });
 

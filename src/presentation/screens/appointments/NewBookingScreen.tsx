@@ -104,24 +104,27 @@ export function NewBookingScreen({ route }: RouteProps<'NewBooking'>) {
     kind = 'tattoo',
     isWalkIn,
   } = route.params;
-  const durationMin = isWalkIn ? WALK_IN_DURATION_MIN : DEFAULT_DURATION_MIN;
+  const renderEditor = (startAt: string, durationMin: number) => (
+    <BookingEditor
+      initialValues={getManualBookingValues({
+        clientId,
+        kind,
+        startAt,
+        durationMin,
+      })}
+    />
+  );
 
+  if (isWalkIn) {
+    return renderEditor(getCurrentMinute(), WALK_IN_DURATION_MIN);
+  }
   return (
     <SuggestedStartLoader
       title={t('appointments.newBooking.title')}
       date={date}
-      durationMin={durationMin}
+      durationMin={DEFAULT_DURATION_MIN}
     >
-      {startAt => (
-        <BookingEditor
-          initialValues={getManualBookingValues({
-            clientId,
-            kind,
-            startAt: isWalkIn ? getCurrentMinute() : startAt,
-            durationMin,
-          })}
-        />
-      )}
+      {startAt => renderEditor(startAt, DEFAULT_DURATION_MIN)}
     </SuggestedStartLoader>
   );
 }

@@ -17,6 +17,12 @@ beforeEach(async () => {
         startAt: '2027-06-07T12:00:00Z',
         endAt: '2027-06-07T13:00:00Z',
       }),
+      buildAppointment({
+        id: 'appointment-3',
+        clientName: 'Priya Nair',
+        startAt: '2027-06-07T17:00:00Z',
+        endAt: '2027-06-07T18:00:00Z',
+      }),
     ],
     blocks: [
       buildBlock({
@@ -62,6 +68,16 @@ it.each([
   await pickStart(time);
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it('counts every overlapped appointment', async () => {
+  await pickStart('14:00');
+
+  fireEvent.press(screen.getByLabelText('6 h'));
+
+  expect(
+    await screen.findByText(/This overlaps 2 appointments/),
+  ).toBeOnTheScreen();
 });
 
 it('reports no overlap of the appointment with itself', () => {

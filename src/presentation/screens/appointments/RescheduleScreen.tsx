@@ -5,10 +5,8 @@ import {
   AppointmentTimeFields,
   type AppointmentTimeValues,
 } from '../../components/appointments/AppointmentTimeFields';
-import {
-  NotifyClientField,
-  UnreachableClientNotice,
-} from '../../components/appointments/NotifyClientField';
+import { NotifyClientField } from '../../components/appointments/NotifyClientField';
+import { UnreachableClientNotice } from '../../components/appointments/UnreachableClientNotice';
 import { EditorScreen } from '../../components/common/EditorScreen';
 import { t } from '../../i18n';
 import { formatTimezone } from '../../i18n/timeText';

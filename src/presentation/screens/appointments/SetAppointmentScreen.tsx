@@ -11,10 +11,8 @@ import {
   AppointmentTimeFields,
   type AppointmentTimeValues,
 } from '../../components/appointments/AppointmentTimeFields';
-import {
-  NotifyClientField,
-  UnreachableClientNotice,
-} from '../../components/appointments/NotifyClientField';
+import { NotifyClientField } from '../../components/appointments/NotifyClientField';
+import { UnreachableClientNotice } from '../../components/appointments/UnreachableClientNotice';
 import { SuggestedStartLoader } from '../../components/appointments/SuggestedStartLoader';
 import { EditorScreen } from '../../components/common/EditorScreen';
 import { QueryScreen } from '../../components/common/QueryScreen';

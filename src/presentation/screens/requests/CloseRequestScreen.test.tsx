@@ -50,7 +50,7 @@ it('declines with the edited message and the private reason', async () => {
 
 it('omits the message when it is turned off', async () => {
   renderEditor('declined');
-  await pressByRole('switch', 'Send a message');
+  await pressByRole('switch', 'Message the client');
 
   const actual = await submitAndReadBody('Decline request');
 

@@ -66,12 +66,14 @@ export const appointments = {
   },
   confirmation: { title: 'Confirm a time', submit: 'Confirm booking' },
   booked: 'Booked for {{time}}',
-  kind: 'Kind',
+  kind: 'Type',
   dayPreview: {
     draft: 'This appointment',
     empty: 'Nothing else booked.',
     unavailable: 'The rest of that day can’t be shown right now.',
-    appointmentOverlap: 'This overlaps {{name}}. Choose another time.',
+    appointmentOverlap_one: 'This overlaps {{name}}. Choose another time.',
+    appointmentOverlap_other:
+      'This overlaps {{count}} appointments. Choose another time.',
     blockOverlap: 'You’ve blocked this time. You can still book it.',
     past: 'This time has already passed. You can still book it.',
     outsideHours: 'This is outside your hours. You can still book it.',

@@ -164,9 +164,7 @@ export const requests = {
     },
   },
   clientMessage: {
-    toggle: 'Send a message',
-    toggleOn: 'Edit it below if you like.',
-    toggleOff: 'Nothing will be sent.',
+    toggleOn: 'Edit it below if you like',
     label: 'Message',
     required: 'Write a message, or turn the message off.',
     useSavedReply: 'Use a saved reply',
