@@ -2,9 +2,14 @@ import { readFileSync } from 'node:fs';
 import { openSettings } from './support/accountActions';
 import { findText, pressButton } from './support/appActions';
 import { CLIENT_EMAIL } from './support/Artist';
+import { openCalendarDay } from './support/calendarActions';
 import { expectFigures } from './support/depositActions';
 import { expect, test } from './support/fixtures';
-import { openImportPreview } from './support/importActions';
+import {
+  BOOKINGS_XLSX_PATH,
+  openImportPreview,
+  uploadSpreadsheet,
+} from './support/importActions';
 
 /** Just after the week reminder of the booking on 7 August is due. */
 const WEEK_REMINDER_TIME = '2027-07-31T08:01:00Z';
@@ -69,6 +74,23 @@ test.describe('importing an untidy CSV file', () => {
       { body: expect.stringContaining('week') },
     ]);
   });
+});
+
+test('an XLSX file with date and time cells fills the calendar', async ({
+  page,
+  openSignedInApp,
+}) => {
+  await openSignedInApp();
+  await uploadSpreadsheet(page, BOOKINGS_XLSX_PATH);
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Import');
+  await pressButton(page, 'See your clients');
+
+  await openCalendarDay(page, 'Monday 7');
+
+  await expect(
+    page.getByRole('button', { name: '14:30 17:30 Maya Okafor Tattoo Ready' }),
+  ).toBeVisible();
 });
 
 test('the export downloads a ZIP with spreadsheets and photos', async ({

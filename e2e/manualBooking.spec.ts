@@ -13,6 +13,9 @@ import { createBooking, listJuneAppointments } from './support/calendarData';
 import { expect, test } from './support/fixtures';
 import { chooseRequestAction, openRequest } from './support/requestActions';
 
+/** Just after the day reminder of a booking on 7 June is due. */
+const DAY_REMINDER_TIME = '2027-06-06T08:01:00Z';
+
 async function openNewBooking(page: Page): Promise<void> {
   await openCalendarDay(page, 'Monday 7');
   await pressButton(page, 'Add to calendar');
@@ -50,22 +53,39 @@ test('books a new client for several appointments with a deposit', async ({
   ).toBeVisible();
 });
 
-test('sends an existing client the confirmation', async ({
-  page,
-  artist,
-  server,
-  openSignedInApp,
-}) => {
-  await artist.submitRequest();
-  await openSignedInApp();
-  await openNewBooking(page);
-  await pressRadio(page, 'Existing client');
-  await page.getByRole('dialog').getByText('Maya Okafor').click();
+test.describe('booking an existing client', () => {
+  test.beforeEach(async ({ page, artist, openSignedInApp }) => {
+    await artist.api.request('post', '/clients', {
+      body: { name: 'Maya Okafor', email: CLIENT_EMAIL },
+    });
+    await openSignedInApp();
+    await openNewBooking(page);
+    await pressRadio(page, 'Existing client');
+    await page.getByRole('dialog').getByText('Maya Okafor').click();
+  });
 
-  await submitAndWait(page, 'Add booking', 'Booked for Mon 7 Jun, 10:00');
+  test('sends the confirmation and the reminder', async ({ page, server }) => {
+    await submitAndWait(page, 'Add booking', 'Booked for Mon 7 Jun, 10:00');
 
-  const { body } = await server.waitForDelivery(CLIENT_EMAIL, /7 Jun/);
-  expect(body).toContain('10:00');
+    await server.setClock(DAY_REMINDER_TIME);
+
+    expect(await server.listDeliveries(CLIENT_EMAIL)).toMatchObject([
+      { body: expect.stringMatching(/7 Jun.*10:00/) },
+      { body: expect.stringContaining('tomorrow') },
+    ]);
+  });
+
+  test('sends nothing when messaging is turned off', async ({
+    page,
+    server,
+  }) => {
+    await page.getByRole('switch', { name: 'Message the client' }).click();
+    await submitAndWait(page, 'Add booking', 'Booked for Mon 7 Jun, 10:00');
+
+    await server.setClock(DAY_REMINDER_TIME);
+
+    expect(await server.listDeliveries(CLIENT_EMAIL)).toEqual([]);
+  });
 });
 
 test('books a walk-in at the current time', async ({

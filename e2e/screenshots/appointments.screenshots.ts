@@ -1,4 +1,4 @@
-import { findText, pressButton } from '../support/appActions';
+import { findText, openTab, pressButton } from '../support/appActions';
 import {
   chooseAppointmentAction,
   openAppointment,
@@ -7,6 +7,7 @@ import {
   pressRadio,
 } from '../support/calendarActions';
 import { test } from '../support/fixtures';
+import { disconnectNetwork } from '../support/network';
 import { chooseRequestAction, openRequest } from '../support/requestActions';
 import { enableConsentForm } from '../support/consentActions';
 import { fillCalendarMonth } from './calendarMonth';
@@ -24,6 +25,12 @@ test('manual confirmation and new booking', async ({ page }) => {
   await chooseRequestAction(page, 'Confirm');
   await findText(page, 'This appointment').waitFor();
   await captureScreen(page, 'appointment-confirm');
+  await pressButton(page, /^Date/);
+  await captureScreen(page, 'appointment-date-sheet');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Start/);
+  await captureScreen(page, 'appointment-time-sheet');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
 
@@ -39,6 +46,16 @@ test('manual confirmation and new booking', async ({ page }) => {
   await pressButton(page, /^Price and deposit/);
   await page.getByRole('textbox', { name: 'Deposit' }).fill('100');
   await captureScreen(page, 'new-booking-details');
+});
+
+test('walk-in without contact details', async ({ page, context }) => {
+  await openTab(page, 'Calendar');
+  await pressButton(page, 'Add to calendar');
+  await pressButton(page, 'Walk-in now');
+  await findText(page, 'This appointment').waitFor();
+  await captureScreen(page, 'new-booking-walk-in');
+  await disconnectNetwork(page);
+  await captureScreen(page, 'new-booking-offline');
 });
 
 test('appointments of a request', async ({ page }) => {
@@ -57,6 +74,9 @@ test('appointments of a request', async ({ page }) => {
   await openAppointment(page, 'Tuesday 8', 'Arjun Rao');
   await findText(page, 'Show all 5').scrollIntoViewIfNeeded();
   await captureScreen(page, 'appointment-series');
+  await pressButton(page, 'Add a sitting');
+  await captureScreen(page, 'appointment-addition-menu');
+  await pressButton(page, 'Close');
   await chooseAppointmentAction(page, 'Cancel appointment');
   await page.getByRole('textbox').waitFor();
   await captureScreen(page, 'appointment-cancel');

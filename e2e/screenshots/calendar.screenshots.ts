@@ -6,16 +6,12 @@ import {
   pickTime,
 } from '../support/calendarActions';
 import { test } from '../support/fixtures';
+import { disconnectNetwork } from '../support/network';
 import { enableConsentForm } from '../support/consentActions';
 import { fillCalendarMonth } from './calendarMonth';
 import { captureLoadStates, captureScreen } from './capture';
 
-test('month, agenda and blocks', async ({
-  page,
-  context,
-  artist,
-  openSignedInApp,
-}) => {
+test('month, agenda and blocks', async ({ page, artist, openSignedInApp }) => {
   await fillCalendarMonth(artist);
   await openSignedInApp();
   await openCalendarDay(page, 'Tuesday 8');
@@ -39,8 +35,7 @@ test('month, agenda and blocks', async ({
   await captureScreen(page, 'calendar-agenda');
   await openTab(page, 'Month');
   await openCalendarDay(page, 'Thursday 24');
-  await context.setOffline(true);
-  await findText(page, /^Offline$/).waitFor();
+  await disconnectNetwork(page);
   await captureScreen(page, 'calendar-offline');
 });
 
@@ -114,4 +109,6 @@ test('availability', async ({ page, openSignedInApp }) => {
     /These replace your weekly hours/,
   ).scrollIntoViewIfNeeded();
   await captureScreen(page, 'availability-edited');
+  await disconnectNetwork(page);
+  await captureScreen(page, 'availability-offline');
 });

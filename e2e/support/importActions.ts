@@ -9,11 +9,21 @@ import { openTab, pickFiles, pressButton } from './appActions';
  */
 export const BOOKINGS_CSV_PATH = path.resolve('e2e/testdata/bookings.csv');
 
-/** Uploads the file at BOOKINGS_CSV_PATH, and answers both questions. */
-export async function openImportPreview(page: Page): Promise<void> {
+/** Has a merged title row, empty rows, and cells formatted as dates, times and amounts. */
+export const BOOKINGS_XLSX_PATH = path.resolve('e2e/testdata/bookings.xlsx');
+
+export async function uploadSpreadsheet(
+  page: Page,
+  filePath: string,
+): Promise<void> {
   await openTab(page, 'Clients');
   await pressButton(page, 'Import a spreadsheet');
-  await pickFiles(page, 'Choose a file', [BOOKINGS_CSV_PATH]);
+  await pickFiles(page, 'Choose a file', [filePath]);
+}
+
+/** Uploads the file at BOOKINGS_CSV_PATH, and answers both questions. */
+export async function openImportPreview(page: Page): Promise<void> {
+  await uploadSpreadsheet(page, BOOKINGS_CSV_PATH);
   await pressButton(page, 'Continue');
   await page.getByRole('radio', { name: '7 August' }).click();
   await pressButton(page, 'Continue');
