@@ -8,7 +8,7 @@
     <link rel="stylesheet" href="/preview.css" />
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">Building the app. The first time takes a minute or two.</div>
     <script src="/dev/index.bundle?platform=web&dev=true"></script>
   </body>
 </html>
