@@ -25,7 +25,9 @@ async function saveStableScreenshot(page: Page, path: string): Promise<void> {
 async function enlargeText(page: Page): Promise<() => Promise<void>> {
   const animations = await page.evaluateHandle(scale => {
     const elements = [
-      ...document.querySelectorAll('[dir=auto], input, textarea'),
+      ...document.querySelectorAll(
+        '[dir=auto], [dir=auto] span, input, textarea',
+      ),
     ];
     const enlargedStyles = elements.map(element => {
       const { fontSize, lineHeight } = getComputedStyle(element);

@@ -6,8 +6,10 @@ import { Card } from './Card';
 
 const SPINNER_DELAY_MS = 1_000;
 const PLACEHOLDER_KEYS = [1, 2, 3, 4];
+const TILE_KEYS = [1, 2, 3, 4, 5, 6];
 
-export type SkeletonShape = 'rows' | 'fields' | 'detail' | 'grid' | 'messages';
+export type SkeletonShape =
+  'rows' | 'cards' | 'fields' | 'detail' | 'grid' | 'messages';
 
 function TextLines() {
   return (
@@ -15,6 +17,14 @@ function TextLines() {
       <View style={[styles.block, styles.shortLine]} />
       <View style={[styles.block, styles.line]} />
     </View>
+  );
+}
+
+function TextCard() {
+  return (
+    <Card style={styles.row}>
+      <TextLines />
+    </Card>
   );
 }
 
@@ -27,6 +37,8 @@ function Skeleton({ shape }: { shape: SkeletonShape }) {
           <TextLines />
         </Card>
       ));
+    case 'cards':
+      return PLACEHOLDER_KEYS.map(key => <TextCard key={key} />);
     case 'fields':
       return PLACEHOLDER_KEYS.map(key => (
         <View key={key} style={styles.field}>
@@ -38,12 +50,8 @@ function Skeleton({ shape }: { shape: SkeletonShape }) {
       return (
         <>
           <View style={[styles.block, styles.photo]} />
-          <Card style={styles.row}>
-            <TextLines />
-          </Card>
-          <Card style={styles.row}>
-            <TextLines />
-          </Card>
+          <TextCard />
+          <TextCard />
         </>
       );
     case 'messages':
@@ -60,7 +68,7 @@ function Skeleton({ shape }: { shape: SkeletonShape }) {
     case 'grid':
       return (
         <View style={styles.grid}>
-          {PLACEHOLDER_KEYS.map(key => (
+          {TILE_KEYS.map(key => (
             <View key={key} style={[styles.block, styles.tile]} />
           ))}
         </View>
@@ -120,5 +128,5 @@ const styles = StyleSheet.create({
   outgoingBubble: { alignSelf: 'flex-end' },
   photo: { height: 240 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, width: '45%', aspectRatio: 1 },
+  tile: { flexGrow: 1, width: '30%', aspectRatio: 1 },
 });

@@ -70,7 +70,7 @@ export function AccountDeletionScreen() {
   }
 
   return (
-    <QueryScreen query={previewQuery} title={title} shape="rows">
+    <QueryScreen query={previewQuery} title={title} shape="cards">
       {({ bookedClientCount }) => (
         <Screen
           header={<Header title={title} />}

@@ -96,7 +96,7 @@ export function IntakeScreen() {
     <QueryScreen
       query={useIntakeQuery()}
       title={t('studio.intake.title')}
-      shape="rows"
+      shape="cards"
     >
       {intake => <IntakeEditor intake={intake} />}
     </QueryScreen>
