@@ -10,6 +10,6 @@ module.exports = {
   testTimeout: 60_000,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@notifee|expo|lucide-react-native))',
+    'node_modules/(?!(@?react-native|@react-navigation|@notifee|country-to-currency|expo|lucide-react-native))',
   ],
 };

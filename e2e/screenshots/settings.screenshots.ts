@@ -30,7 +30,9 @@ test('preferences', async ({ page }) => {
   await pressButton(page, /^Time zone/);
   await pressButton(page, /^Time zone,/);
   await captureScreen(page, 'timezone-sheet');
-  await page.getByRole('searchbox').fill('new y');
+  await page.getByRole('searchbox').fill('united states');
+  await findText(page, 'Chicago').waitFor();
+  await captureScreen(page, 'timezone-search');
   await page.getByRole('radio', { name: 'New York' }).click();
   await page.getByRole('searchbox').waitFor({ state: 'detached' });
   await captureScreen(page, 'timezone');

@@ -12,6 +12,8 @@ it.each([
   ['Asia/Calcutta', 'INR'],
   ['Asia/Tokyo', 'JPY'],
   ['Australia/Sydney', 'AUD'],
+  ['Africa/Dakar', 'XOF'],
+  ['Indian/Reunion', 'EUR'],
   ['UTC', 'USD'],
 ])('suggests for %s the currency %s', (timezone, expected) => {
   expect(suggestCurrency(timezone)).toBe(expected);

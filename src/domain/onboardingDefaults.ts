@@ -1,26 +1,13 @@
-import { CURRENCY_NAMES } from './currencyNames';
+import { getCountryCode } from '@vvo/tzdb';
+import countryToCurrency from 'country-to-currency';
 import type { Schema } from './schema';
-import { findTimezoneCountry } from './timezones';
 
 const DEFAULT_CURRENCY = 'USD';
-
-const EURO_COUNTRIES =
-  'AD AT AX BE BG CY DE EE ES FI FR GR HR IE IT LT LU LV MC ME MT NL PT SI SK SM VA'.split(
-    ' ',
-  );
+const CURRENCIES_BY_COUNTRY: Record<string, string> = countryToCurrency;
 
 export function suggestCurrency(timezone: string): string {
-  const country = findTimezoneCountry(timezone);
-  if (!country) {
-    return DEFAULT_CURRENCY;
-  }
-  if (EURO_COUNTRIES.includes(country)) {
-    return 'EUR';
-  }
-  // The code of a national currency starts with the code of its country.
   return (
-    Object.keys(CURRENCY_NAMES).find(code => code.startsWith(country)) ??
-    DEFAULT_CURRENCY
+    CURRENCIES_BY_COUNTRY[getCountryCode(timezone) ?? ''] ?? DEFAULT_CURRENCY
   );
 }
 

@@ -1,4 +1,8 @@
-import { formatTimezoneOffset, listTimezones } from './timezones';
+import {
+  formatTimezoneOffset,
+  listOtherCities,
+  listTimezones,
+} from './timezones';
 
 it.each([
   ['Europe/Berlin', 'GMT+2'],
@@ -13,4 +17,8 @@ it('lists a zone once, under its current name', () => {
   const actual = listTimezones().filter(name => /Kolkata|Calcutta/.test(name));
 
   expect(actual).toEqual(['Asia/Kolkata']);
+});
+
+it('omits the named city of a zone from its other cities', () => {
+  expect(listOtherCities('America/Sao_Paulo')).not.toContain('São Paulo');
 });

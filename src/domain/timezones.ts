@@ -1,51 +1,27 @@
+import { type RawTimeZone, rawTimeZones } from '@vvo/tzdb';
 import moment from 'moment-timezone';
-
-/** Zones whose alphabetically first country is not their own, and former names that phones still report. */
-const COUNTRY_OVERRIDES: Record<string, string> = {
-  'Africa/Abidjan': 'CI',
-  'Africa/Johannesburg': 'ZA',
-  'Africa/Lagos': 'NG',
-  'Africa/Maputo': 'MZ',
-  'Africa/Nairobi': 'KE',
-  'America/Buenos_Aires': 'AR',
-  'America/Panama': 'PA',
-  'America/Phoenix': 'US',
-  'America/Puerto_Rico': 'PR',
-  'America/Toronto': 'CA',
-  'Asia/Bangkok': 'TH',
-  'Asia/Calcutta': 'IN',
-  'Asia/Kuching': 'MY',
-  'Asia/Qatar': 'QA',
-  'Asia/Riyadh': 'SA',
-  'Asia/Saigon': 'VN',
-  'Asia/Singapore': 'SG',
-  'Asia/Tokyo': 'JP',
-  'Asia/Yangon': 'MM',
-  'Europe/Belgrade': 'RS',
-  'Europe/Kiev': 'UA',
-  'Pacific/Auckland': 'NZ',
-};
+import { foldText } from './textFolding';
+import { getTimezoneCity } from './WallClock';
 
 export function getDeviceTimezone(): string {
   return moment.tz.guess(true);
 }
 
-/** Returns the zones that are named after a location, without their aliases. */
+/** Returns one zone for each group of zones that share a country and a time. */
 export function listTimezones(): string[] {
-  const timezones = moment.tz
-    .countries()
-    .flatMap(country => moment.tz.zonesForCountry(country));
-  return [...new Set(timezones)];
+  return rawTimeZones.map(({ name }) => name);
 }
 
-/** Returns the ISO 3166 code of the country in which `timezone` lies. */
-export function findTimezoneCountry(timezone: string): string | undefined {
-  return (
-    COUNTRY_OVERRIDES[timezone] ??
-    moment.tz
-      .countries()
-      .find(country => moment.tz.zonesForCountry(country).includes(timezone))
-  );
+/** Also accepts the former names that phones still report. */
+export function findTimezoneGroup(timezone: string): RawTimeZone | undefined {
+  return rawTimeZones.find(({ group }) => group.includes(timezone));
+}
+
+/** Returns the largest cities that use `timezone`, without the one in its name. */
+export function listOtherCities(timezone: string): string[] {
+  const namedCity = foldText(getTimezoneCity(timezone));
+  const cities = findTimezoneGroup(timezone)?.mainCities ?? [];
+  return cities.filter(city => !foldText(city).startsWith(namedCity));
 }
 
 /** Returns the current offset as text such as "GMT+2" or "GMT+5:30". */

@@ -1,6 +1,11 @@
 import { useField } from 'formik';
 import { useState } from 'react';
-import { formatTimezoneOffset, listTimezones } from '../../../domain/timezones';
+import {
+  findTimezoneGroup,
+  formatTimezoneOffset,
+  listOtherCities,
+  listTimezones,
+} from '../../../domain/timezones';
 import { getTimezoneCity } from '../../../domain/WallClock';
 import { t } from '../../i18n';
 import type { Option } from '../common/OptionSheet';
@@ -13,14 +18,22 @@ interface SheetProps {
   onClose(): void;
 }
 
+function toTimezoneOption(timezone: string): Option<string> {
+  const countryName = findTimezoneGroup(timezone)?.countryName;
+  const otherCities = listOtherCities(timezone).join(', ');
+  return {
+    value: timezone,
+    label: [getTimezoneCity(timezone), countryName].filter(Boolean).join(', '),
+    description: [formatTimezoneOffset(timezone), otherCities]
+      .filter(Boolean)
+      .join(' · '),
+  };
+}
+
 /** `currentTimezone` is included even if it is an alias, as a phone can report. */
 function listTimezoneOptions(currentTimezone: string): Option<string>[] {
   return [...new Set([currentTimezone, ...listTimezones()])]
-    .map(timezone => ({
-      value: timezone,
-      label: getTimezoneCity(timezone),
-      description: `${timezone.split('/')[0]} · ${formatTimezoneOffset(timezone)}`,
-    }))
+    .map(toTimezoneOption)
     .sort((left, right) => (left.label < right.label ? -1 : 1));
 }
 

@@ -25,6 +25,15 @@ it('shows the next appointment in both time zones before saving', async () => {
   expect(screen.getByText('Mon 7 Jun, 10:00')).toBeOnTheScreen();
 });
 
+it.each([
+  ['Portugal', /^Lisbon/, 'Lisbon (GMT+1)'],
+  ['Mumbai', /^Kolkata/, 'Kolkata (GMT+5:30)'],
+])('finds a time zone by the search %s', async (search, name, expected) => {
+  await pickSearchedOption(search, name);
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
 it('says when no time zone matches', async () => {
   fireEvent.changeText(await screen.findByRole('searchbox'), 'Atlantis');
 

@@ -20,7 +20,7 @@ export const settings = {
   },
   timezone: {
     label: 'Time zone',
-    search: 'Search for the nearest big city',
+    search: 'Search by country or big city',
     noticeTitle: 'Your appointments don’t move',
     notice:
       'Each stays at the same moment and shows in the new time zone. Your weekly hours keep their clock times.',
