@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { Linking } from 'react-native';
 import { getBuildNumber, getVersion } from 'react-native-device-info';
 import { App } from './App';
 import { createBackend } from './src/data/api/Backend';
@@ -23,6 +24,7 @@ const services = {
   appVersion,
   clipboard: nativeClipboard,
   crashReporter,
+  deepLinks: Linking,
   documentPicker: nativeDocumentPicker,
   imageCache: expoImageCache,
   imagePicker: nativeImagePicker,

@@ -21,6 +21,11 @@ const services: Services = {
   appVersion: 'preview',
   clipboard: { copyText: text => navigator.clipboard.writeText(text) },
   crashReporter: { reportError: error => console.error(error) },
+  // A browser cannot receive needlebook:// links, so the `link` parameter supplies one.
+  deepLinks: {
+    getInitialURL: async () => parameters.get('link'),
+    addEventListener: () => ({ remove: () => {} }),
+  },
   documentPicker: browserDocumentPicker,
   // The HTTP cache of the browser holds the images, and a page cannot clear it.
   imageCache: {

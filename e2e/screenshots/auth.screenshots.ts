@@ -1,5 +1,6 @@
 import {
   fillVisibleField,
+  launchWithDeepLink,
   requestMagicLink,
   signIn,
   signUp,
@@ -48,6 +49,48 @@ test('sign-in and magic link', async ({ page, context, server, openApp }) => {
 
   await pressButton(page, 'Set a password');
   await captureScreen(page, 'password-set');
+});
+
+test('magic link that opens the app', async ({
+  page,
+  openApp,
+  openSignedInApp,
+}) => {
+  test.slow();
+  const verifyUrlPattern = /\/magic-link\/verify$/;
+  const launchWithToken = (token: string) =>
+    launchWithDeepLink(page, page.url(), `needlebook://sign-in?token=${token}`);
+  await openApp();
+
+  await launchWithToken('unknown');
+  await findText(page, 'That link didn’t work').waitFor();
+  await captureScreen(page, 'magic-link-invalid');
+
+  await page.route(verifyUrlPattern, async route => {
+    await captureScreen(page, 'magic-link-loading');
+    await route.abort();
+  });
+  await launchWithToken('unanswered');
+  await page.getByRole('button', { name: 'Retry', disabled: false }).waitFor();
+  await captureScreen(page, 'magic-link-error');
+
+  for (const state of ['expired', 'used']) {
+    await page.route(verifyUrlPattern, route =>
+      route.fulfill({
+        status: 410,
+        headers: { 'Access-Control-Allow-Origin': '*' },
+        json: { code: `code_${state}` },
+      }),
+    );
+    await launchWithToken(state);
+    await findText(page, 'Ask for a new one').waitFor();
+    await captureScreen(page, `magic-link-${state}`);
+  }
+
+  await openSignedInApp();
+  await launchWithToken('unconfirmed');
+  await findText(page, 'Sign in with this link?').waitFor();
+  await captureScreen(page, 'magic-link-confirmation');
 });
 
 test('sign-up, onboarding and verification', async ({

@@ -49,6 +49,29 @@ export async function requestMagicLink(
   await pressButton(page, 'Email me a sign-in link');
 }
 
+export async function launchWithDeepLink(
+  page: Page,
+  previewUrl: string,
+  deepLink: string,
+): Promise<void> {
+  const url = new URL(previewUrl);
+  url.searchParams.set('link', deepLink);
+  await page.goto(url.href);
+}
+
+/** Launches the open app again, with the deep link that the page at `landingPageUrl` offers. */
+export async function openMagicLink(
+  page: Page,
+  landingPageUrl: string,
+): Promise<void> {
+  const previewUrl = page.url();
+  await page.goto(landingPageUrl);
+  const deepLink = await page
+    .getByRole('link', { name: 'Open Needlebook' })
+    .getAttribute('href');
+  await launchWithDeepLink(page, previewUrl, deepLink ?? '');
+}
+
 /** Submits onboarding with the handle that is suggested for `displayName`. */
 export async function submitOnboarding(
   page: Page,

@@ -1,3 +1,4 @@
+import { Linking } from 'react-native';
 import type { Services } from '../../src/domain/device/Services';
 import { FakeSocketConnector } from './FakeSocketConnector';
 
@@ -11,6 +12,7 @@ export function createFakeServices() {
     appVersion: `1.0.0 (${++buildNumber})`,
     clipboard: { copyText: jest.fn() },
     crashReporter: { reportError: jest.fn() },
+    deepLinks: Linking,
     documentPicker: { pickSpreadsheet: jest.fn().mockResolvedValue(null) },
     imageCache: {
       prefetchImage: jest.fn().mockResolvedValue(undefined),

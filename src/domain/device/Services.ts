@@ -16,6 +16,15 @@ export interface CrashReporter {
   reportError(error: Error): void;
 }
 
+/** The part of React Native's `Linking` that delivers links to the app. */
+export interface DeepLinks {
+  getInitialURL(): Promise<string | null | undefined>;
+  addEventListener(
+    type: 'url',
+    listener: (event: { url: string }) => void,
+  ): { remove(): void };
+}
+
 export interface ImageCache {
   /** Stores the image on disk, where `RemoteImage` finds it without a connection. */
   prefetchImage(url: string): Promise<void>;
@@ -27,6 +36,7 @@ export interface Services {
   appVersion: string;
   clipboard: Clipboard;
   crashReporter: CrashReporter;
+  deepLinks: DeepLinks;
   documentPicker: DocumentPicker;
   imageCache: ImageCache;
   imagePicker: ImagePicker;
