@@ -3,15 +3,25 @@ CREATE EXTENSION IF NOT EXISTS pg_trgm;
 CREATE EXTENSION IF NOT EXISTS unaccent;
 CREATE EXTENSION IF NOT EXISTS btree_gin;
 
--- unaccent is only STABLE. Naming its dictionary makes it safe for a generated column.
-CREATE FUNCTION normalize_search_text(value text) RETURNS text
-    LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
+-- unaccent is only STABLE. Naming its dictionary makes it safe for a generated column. An SQL
+-- function could not be inlined here, and would be planned again in every statement.
+-- +goose StatementBegin
+CREATE FUNCTION normalize_search_text(value text) RETURNS text LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE STRICT AS $$
+BEGIN
     RETURN lower(public.unaccent('public.unaccent', value));
+END
+$$;
+-- +goose StatementEnd
 
 -- Wildcards are escaped after normalisation, which can produce them from their full-width forms.
-CREATE FUNCTION build_search_pattern(value text) RETURNS text
-    LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
+-- The cost keeps a generic plan, which assumes an artist of average size, on the trigram index.
+-- +goose StatementBegin
+CREATE FUNCTION build_search_pattern(value text) RETURNS text LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE STRICT COST 10000 AS $$
+BEGIN
     RETURN '%' || regexp_replace(normalize_search_text(value), '[\\%_]', '\\\&', 'g') || '%';
+END
+$$;
+-- +goose StatementEnd
 
 -- The hash has no key, so that opt-outs and reserved handles survive a change of SECRET_KEY.
 CREATE FUNCTION hash_text(value text) RETURNS bytea
@@ -128,7 +138,8 @@ CREATE TABLE clients (
     created_at           timestamptz NOT NULL
 );
 CREATE INDEX ON clients (artist_id, search_name, id);
-CREATE INDEX ON clients USING gin (artist_id, search_name gin_trgm_ops);
+-- With fastupdate, every search would scan the names that were added since the last vacuum.
+CREATE INDEX ON clients USING gin (artist_id, search_name gin_trgm_ops) WITH (fastupdate = off);
 CREATE INDEX ON clients (artist_id, email);
 CREATE INDEX ON clients (whatsapp_number) WHERE whatsapp_number IS NOT NULL;
 

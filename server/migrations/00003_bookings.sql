@@ -70,6 +70,7 @@ CREATE TABLE appointments (
 );
 CREATE INDEX ON appointments (artist_id, start_at);
 CREATE INDEX ON appointments (request_id);
+CREATE INDEX ON appointments (request_id) WHERE is_no_show;
 
 CREATE TABLE slot_offers (
     id                    uuid PRIMARY KEY,

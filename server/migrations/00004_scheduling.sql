@@ -33,7 +33,9 @@ CREATE TABLE payments (
     amount_minor bigint NOT NULL CHECK (amount_minor > 0),
     currency     text NOT NULL,
     note         text NOT NULL,
-    recorded_at  timestamptz NOT NULL
+    recorded_at  timestamptz NOT NULL,
+    -- An imported deposit was paid on an unknown date, so it belongs to no month.
+    is_imported  boolean NOT NULL DEFAULT false
 );
 CREATE INDEX ON payments (artist_id, recorded_at, sequence);
 CREATE INDEX ON payments (request_id, sequence);

@@ -66,6 +66,7 @@ func runServer(ctx context.Context, environment map[string]string) (err error) {
 	if err := database.ConnectAndMigrate(ctx, settings.DatabaseURL); err != nil {
 		return err
 	}
+	app.ConfigureGarbageCollector()
 	replica, err := app.New(ctx, settings, app.Dependencies{
 		Clock:        clock.System{},
 		Channels:     buildChannels(settings),

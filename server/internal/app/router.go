@@ -24,16 +24,18 @@ func (a *App) wireRouter() error {
 	if accessLogger == nil {
 		accessLogger = slog.New(slog.DiscardHandler)
 	}
-	recoverPanic := middleware.RecoverPanic(api.WriteProblem)
 	a.Router.Use(
 		middleware.AssignRequestID,
 		middleware.RecordAccess(accessLogger, a.requestDurations),
 		middleware.SetSecurityHeaders,
 		middleware.ReplaceUnstorableParameters,
-		recoverPanic,
+		middleware.RecoverPanic(api.WriteProblem),
 	)
 	a.Router.GET("/healthz", reportLiveness)
 	a.Router.GET("/readyz", a.reportReadiness)
-	// Recovery is repeated inside compression, which sends status 200 when a panic unwinds it.
-	return a.apiServer.RegisterRoutes(a.Router.Group("", middleware.CompressJSON(), recoverPanic))
+	compress, err := middleware.NewCompression()
+	if err != nil {
+		return err
+	}
+	return a.apiServer.RegisterRoutes(a.Router.Group("", compress))
 }

@@ -3,8 +3,12 @@ package app
 import (
 	"time"
 
+	"golang.org/x/sync/semaphore"
+
 	"needlebook/server/internal/delivery"
 )
+
+const outboxConnectionCount = 3
 
 func (a *App) wireDelivery() error {
 	deliveries := &delivery.Service{
@@ -13,6 +17,7 @@ func (a *App) wireDelivery() error {
 		Signer:       a.signer,
 		Channels:     a.dependencies.Channels,
 		ReplyAddress: a.settings.Mail.ReplyAddress,
+		Connections:  semaphore.NewWeighted(outboxConnectionCount),
 	}
 	a.Services.Deliveries = deliveries
 

@@ -3,6 +3,7 @@ package booking
 import (
 	"context"
 	"database/sql"
+	"errors"
 	"fmt"
 	"strings"
 
@@ -48,15 +49,41 @@ type Counts struct {
 // ListRequests returns one page of the requests of artistID, with only listedColumns set. An empty
 // sort is SortNewest.
 func (s *Service) ListRequests(ctx context.Context, artistID uuid.UUID, filter Filter, sort Sort, page database.PageRequest) (database.Page[Summary], error) {
-	query, err := applySort(applyFilter(selectSummaries(s.DB.WithContext(ctx), artistID), filter), sort, page.Cursor)
+	return client.RunSearch(s.DB.WithContext(ctx), filter.Search, func(db *gorm.DB) (database.Page[Summary], error) {
+		return loadRequestPage(db, artistID, filter, sort, page)
+	})
+}
+
+func loadRequestPage(db *gorm.DB, artistID uuid.UUID, filter Filter, sort Sort, page database.PageRequest) (database.Page[Summary], error) {
+	query, err := applySort(applyFilter(selectSummaries(db, artistID), filter), sort, page.Cursor)
 	if err != nil {
 		return database.Page[Summary]{}, err
 	}
-	var rows []Summary
-	if err := query.Select(listedColumns).Limit(page.Limit + 1).Find(&rows).Error; err != nil {
+	rows, err := scanListedColumns(query.Limit(page.Limit + 1))
+	if err != nil {
 		return database.Page[Summary]{}, fmt.Errorf("list requests of artist %s: %w", artistID, err)
 	}
 	return database.NewPage(rows, page.Limit, buildListCursor)
+}
+
+// scanListedColumns names its targets, because the reflection of Find is a tenth of the cost of a page.
+func scanListedColumns(query *gorm.DB) (summaries []Summary, err error) {
+	rows, err := query.Select(listedColumns).Rows()
+	if err != nil {
+		return nil, err
+	}
+	defer func() { err = errors.Join(err, rows.Close()) }()
+	var row Summary
+	for rows.Next() {
+		err := rows.Scan(&row.ID, &row.Status, &row.ClientID, &row.ClientName, &row.FlashDesignID, &row.Idea,
+			&row.Placement, &row.SizeCm, &row.BudgetMinor, &row.Currency, &row.CoverImageID, &row.IsFirstTattoo, &row.IsShortlisted,
+			&row.HasUnreadMessages, &row.SubmittedAt, &row.UpdatedAt)
+		if err != nil {
+			return nil, err
+		}
+		summaries = append(summaries, row)
+	}
+	return summaries, rows.Err()
 }
 
 // GetSummary returns one request as a list shows it.

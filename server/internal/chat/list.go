@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"needlebook/server/internal/client"
 	"needlebook/server/internal/database"
@@ -39,7 +40,12 @@ type Preview struct {
 func (s *Service) ListChats(
 	ctx context.Context, artistID uuid.UUID, search string, page database.PageRequest,
 ) (database.Page[Summary], error) {
-	db := s.DB.WithContext(ctx)
+	return client.RunSearch(s.DB.WithContext(ctx), search, func(db *gorm.DB) (database.Page[Summary], error) {
+		return loadChatPage(db, artistID, search, page)
+	})
+}
+
+func loadChatPage(db *gorm.DB, artistID uuid.UUID, search string, page database.PageRequest) (database.Page[Summary], error) {
 	// The page is cut before the joins, so that they read only its rows.
 	pageRows := db.Table("chats").Where("artist_id = ?", artistID).Order("last_message_sequence DESC").Limit(page.Limit + 1)
 	if search != "" {

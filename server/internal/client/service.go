@@ -4,7 +4,6 @@ package client
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -49,17 +48,6 @@ type sortKey struct {
 	ID         uuid.UUID `json:"id"`
 }
 
-// MatchName is a scope for queries that include the clients table. It keeps the names that
-// contain every word of search, ignoring case and accents.
-func MatchName(search string) func(*gorm.DB) *gorm.DB {
-	return func(db *gorm.DB) *gorm.DB {
-		for word := range strings.FieldsSeq(search) {
-			db = db.Where("clients.search_name LIKE build_search_pattern(?)", word)
-		}
-		return db
-	}
-}
-
 // Get returns one client of the artist.
 func (s *Service) Get(ctx context.Context, artistID, clientID uuid.UUID) (Detail, error) {
 	db := s.DB.WithContext(ctx)
@@ -78,7 +66,13 @@ func (s *Service) Get(ctx context.Context, artistID, clientID uuid.UUID) (Detail
 func (s *Service) List(
 	ctx context.Context, artistID uuid.UUID, search string, page database.PageRequest,
 ) (database.Page[Summary], error) {
-	query := selectSummaries(s.DB.WithContext(ctx), artistID).Scopes(MatchName(search))
+	return RunSearch(s.DB.WithContext(ctx), search, func(db *gorm.DB) (database.Page[Summary], error) {
+		return loadPage(db, artistID, search, page)
+	})
+}
+
+func loadPage(db *gorm.DB, artistID uuid.UUID, search string, page database.PageRequest) (database.Page[Summary], error) {
+	query := selectSummaries(db, artistID).Scopes(MatchName(search))
 	if page.Cursor != "" {
 		after, err := database.DecodeCursor[sortKey](page.Cursor)
 		if err != nil {

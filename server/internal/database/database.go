@@ -10,7 +10,6 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
@@ -19,7 +18,12 @@ import (
 	"needlebook/server/internal/clock"
 )
 
-const connectTimeout = 5 * time.Second
+const (
+	connectTimeout = 5 * time.Second
+	// sessionSettings suits short queries on cached or solid-state storage. The defaults of
+	// PostgreSQL assume a spinning disk, and start a compiler or workers for a high estimated cost.
+	sessionSettings = "SET random_page_cost = 1.1; SET jit = off; SET max_parallel_workers_per_gather = 0"
+)
 
 // OpenPool connects to databaseURL with at most maxConnections. Instants are read in UTC.
 // tracer may be nil.
@@ -31,7 +35,7 @@ func OpenPool(ctx context.Context, databaseURL string, maxConnections int, trace
 	connConfig.ConnectTimeout = connectTimeout
 	connConfig.Tracer = tracer
 
-	pool := stdlib.OpenDB(*connConfig, stdlib.OptionAfterConnect(registerUTCCodec))
+	pool := stdlib.OpenDB(*connConfig, stdlib.OptionAfterConnect(configureConnection))
 	pool.SetMaxOpenConns(maxConnections)
 	pool.SetMaxIdleConns(maxConnections)
 	if err := pool.PingContext(ctx); err != nil {
@@ -54,14 +58,12 @@ func OpenGORM(pool *sql.DB, businessClock clock.Clock) (*gorm.DB, error) {
 	if err != nil {
 		return nil, fmt.Errorf("open GORM: %w", err)
 	}
+	db.ClauseBuilders["LIMIT"] = buildLiteralLimit
 	return db, nil
 }
 
-func registerUTCCodec(_ context.Context, conn *pgx.Conn) error {
-	conn.TypeMap().RegisterType(&pgtype.Type{
-		Name:  "timestamptz",
-		OID:   pgtype.TimestamptzOID,
-		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
-	})
-	return nil
+func configureConnection(ctx context.Context, conn *pgx.Conn) error {
+	registerCodecs(conn.TypeMap())
+	// PgConn bypasses the tracer, which would count this towards the request that opened conn.
+	return conn.PgConn().Exec(ctx, sessionSettings).Close()
 }

@@ -81,6 +81,10 @@ func (s *Service) sendDelivery(ctx context.Context, row model.Delivery) (result 
 func (s *Service) prepareEnvelope(ctx context.Context, row model.Delivery) (Envelope, error) {
 	ctx, cancel := context.WithTimeout(ctx, queryTimeout)
 	defer cancel()
+	if err := s.Connections.Acquire(ctx, 1); err != nil {
+		return Envelope{}, fmt.Errorf("wait to prepare delivery %s: %w", row.ID, err)
+	}
+	defer s.Connections.Release(1)
 	envelope, err := s.loadEnvelope(ctx, row)
 	if err != nil {
 		return Envelope{}, err
@@ -144,6 +148,10 @@ func (s *Service) listReferences(ctx context.Context, row model.Delivery) ([]str
 func (s *Service) recordAttempt(ctx context.Context, leased model.Delivery, result attempt) error {
 	ctx, cancel := context.WithTimeout(ctx, queryTimeout)
 	defer cancel()
+	if err := s.Connections.Acquire(ctx, 1); err != nil {
+		return fmt.Errorf("wait to record delivery %s: %w", leased.ID, err)
+	}
+	defer s.Connections.Release(1)
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if result.err == nil {
 			if err := lockProviderID(tx, result.receipt.ProviderID); err != nil {

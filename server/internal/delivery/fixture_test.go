@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/semaphore"
 
 	"needlebook/server/internal/database"
 	"needlebook/server/internal/delivery"
@@ -31,7 +32,8 @@ func newOutbox(t *testing.T) outbox {
 	db, err := database.OpenGORM(pool, clock)
 	require.NoError(t, err)
 	channels := map[model.Channel]delivery.MessageChannel{model.ChannelEmail: channel}
-	return outbox{Service: &delivery.Service{DB: db, Clock: clock, Channels: channels}, channel: channel, clock: clock}
+	service := &delivery.Service{DB: db, Clock: clock, Channels: channels, Connections: semaphore.NewWeighted(2)}
+	return outbox{Service: service, channel: channel, clock: clock}
 }
 
 func (o outbox) enqueueEmail(t *testing.T, envelope delivery.Envelope) {

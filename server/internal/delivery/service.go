@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"time"
 
+	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
 	"needlebook/server/internal/clock"
@@ -29,6 +30,9 @@ type Service struct {
 	Source   MessageSource
 	// ReplyAddress is the mailbox that takes a plus suffix per request.
 	ReplyAddress string
+	// Connections bounds the attempts that use the database at one time, so that a backlog leaves
+	// the rest of the pool to requests. An attempt holds none while its channel sends.
+	Connections *semaphore.Weighted
 }
 
 // MeasureOldestDueAge returns how long the oldest due delivery has waited, or 0 when none is due.

@@ -7,6 +7,7 @@ import (
 
 	"github.com/kovidgoyal/imaging"
 	"github.com/kovidgoyal/imaging/prism/meta"
+	"github.com/kovidgoyal/imaging/prism/meta/icc"
 )
 
 const (
@@ -26,11 +27,25 @@ func applyICCProfile(source image.Image, metadata *meta.Data) image.Image {
 	if err != nil {
 		return source
 	}
-	converted, err := imaging.ConvertToSRGB(profile, imaging.Relative, true, source)
+	converted, err := convertToSRGB(source, profile)
 	if err != nil {
 		return source
 	}
 	return converted
+}
+
+// convertToSRGB converts a large JPEG photo through a table, because the exact conversion computes
+// six powers for each pixel.
+func convertToSRGB(source image.Image, profile *icc.Profile) (image.Image, error) {
+	photo, isYCbCr := source.(*image.YCbCr)
+	if !isYCbCr || photo.Rect.Dx()*photo.Rect.Dy() <= tableColorCount || profile.IsSRGB() {
+		return imaging.ConvertToSRGB(profile, imaging.Relative, true, source)
+	}
+	table, err := imaging.ConvertToSRGB(profile, imaging.Relative, true, buildIdentityTable())
+	if err != nil {
+		return nil, err
+	}
+	return applyColorTable(photo, imaging.AsNRGBA(table)), nil
 }
 
 // hasBoundedTags reports whether the tag table and its tags lie within profile. imaging allocates

@@ -96,18 +96,6 @@ func decodeNormalized(content []byte) (result image.Image, err error) {
 	return applyOrientation(result, metadata.ExifData()), nil
 }
 
-func downscaleImage(source image.Image, maxEdge int, filter imaging.ResampleFilter) image.Image {
-	size := source.Bounds().Size()
-	switch {
-	case max(size.X, size.Y) <= maxEdge:
-		return source
-	case size.X >= size.Y:
-		return imaging.ResizeWithOpacity(source, maxEdge, 0, filter, imaging.IsOpaque(source))
-	default:
-		return imaging.ResizeWithOpacity(source, 0, maxEdge, filter, imaging.IsOpaque(source))
-	}
-}
-
 func encodeJPEG(source image.Image) ([]byte, error) {
 	// The encoder reads other pixel formats through an interface call per pixel.
 	if _, isYCbCr := source.(*image.YCbCr); !isYCbCr {

@@ -15,6 +15,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"needlebook/server/internal/apperror"
+	"needlebook/server/test/testimage"
 )
 
 func TestProcessor_FitsVariantsWithoutUpscaling(t *testing.T) {
@@ -45,7 +46,7 @@ func TestProcessor_TurnsPhotoUpright(t *testing.T) {
 		7: {image.Pt(300, 400), image.Pt(290, 390)},
 		8: {image.Pt(300, 400), image.Pt(10, 390)},
 	} {
-		actual := decodeVariant(t, insertEXIF(t, markedTopLeft, buildEXIF(t, orientation)), variantImage)
+		actual := decodeVariant(t, testimage.InsertEXIF(markedTopLeft, testimage.BuildEXIF(orientation)), variantImage)
 
 		assert.Equal(t, expected.size, actual.Bounds().Size(), "orientation %d", orientation)
 		assertColor(t, []uint32{0, 0, 0}, actual.At(expected.mark.X, expected.mark.Y))
@@ -61,9 +62,9 @@ func TestReadOrientation_ReadsLittleEndianData(t *testing.T) {
 
 func TestProcessor_StripsGPSTagsAndColorProfile(t *testing.T) {
 	t.Parallel()
-	photo := insertICCProfile(t, buildJPEG(t, imaging.New(400, 300, terracotta)), buildDisplayP3Profile(t))
+	photo := testimage.InsertICCProfile(buildJPEG(t, imaging.New(400, 300, terracotta)), testimage.BuildDisplayP3Profile())
 
-	variants, err := processUpload(t, insertEXIF(t, photo, buildEXIF(t, 6)))
+	variants, err := processUpload(t, testimage.InsertEXIF(photo, testimage.BuildEXIF(6)))
 
 	require.NoError(t, err)
 	require.Len(t, variants, 2)
@@ -75,8 +76,8 @@ func TestProcessor_StripsGPSTagsAndColorProfile(t *testing.T) {
 func TestProcessor_ConvertsDisplayP3ToSRGB(t *testing.T) {
 	t.Parallel()
 	for name, content := range map[string][]byte{
-		"JPEG with ICC profile": insertICCProfile(t, buildJPEG(t, imaging.New(8, 8, terracotta)), buildDisplayP3Profile(t)),
-		"PNG with ICC profile":  buildPNGWithProfile(t, buildDisplayP3Profile(t)),
+		"JPEG with ICC profile": testimage.InsertICCProfile(buildJPEG(t, imaging.New(8, 8, terracotta)), testimage.BuildDisplayP3Profile()),
+		"PNG with ICC profile":  buildPNGWithProfile(t, testimage.BuildDisplayP3Profile()),
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
@@ -92,15 +93,15 @@ func TestProcessor_IgnoresUnreadableMetadata(t *testing.T) {
 	t.Parallel()
 	photo := buildJPEG(t, imaging.New(8, 8, terracotta))
 	corruptProfile := func(offset int) []byte {
-		profile := buildDisplayP3Profile(t)
+		profile := testimage.BuildDisplayP3Profile()
 		profile[offset] = 0x01
-		return insertICCProfile(t, photo, profile)
+		return testimage.InsertICCProfile(photo, profile)
 	}
 	for name, content := range map[string][]byte{
-		"truncated EXIF":        insertEXIF(t, photo, buildEXIF(t, 6)[:20]),
+		"truncated EXIF":        testimage.InsertEXIF(photo, testimage.BuildEXIF(6)[:20]),
 		"ICC tag count":         corruptProfile(iccHeaderBytes),
 		"ICC tag size":          corruptProfile(iccHeaderBytes + 12),
-		"ICC curve point count": corruptProfile(bytes.Index(buildDisplayP3Profile(t), []byte("curv")) + 8),
+		"ICC curve point count": corruptProfile(bytes.Index(testimage.BuildDisplayP3Profile(), []byte("curv")) + 8),
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
@@ -150,7 +151,7 @@ func TestProcessor_RefusesUnusableFile(t *testing.T) {
 func TestInspectHeader_WeighsPixelsByDecoderMemory(t *testing.T) {
 	t.Parallel()
 	for name, content := range map[string][]byte{
-		"baseline JPEG":    insertEXIF(t, buildJPEGHeader(t, 0xffc0, 8000, 8000), buildEXIF(t, 1)),
+		"baseline JPEG":    testimage.InsertEXIF(buildJPEGHeader(t, 0xffc0, 8000, 8000), testimage.BuildEXIF(1)),
 		"progressive JPEG": buildJPEGHeader(t, 0xffc2, 8000, 4000),
 		"8-bit PNG":        buildPNGHeader(t, 8000, 8000, 8),
 		"16-bit PNG":       buildPNGHeader(t, 8000, 4000, 16),
@@ -176,9 +177,9 @@ func TestProcessor_StopsWaitingForPixelBudgetWhenContextEnds(t *testing.T) {
 
 func FuzzProcessor(f *testing.F) {
 	photo := buildJPEG(f, imaging.New(8, 8, terracotta))
-	f.Add(insertEXIF(f, photo, buildEXIF(f, 6)))
-	f.Add(insertICCProfile(f, photo, buildDisplayP3Profile(f)))
-	f.Add(buildPNGWithProfile(f, buildDisplayP3Profile(f)))
+	f.Add(testimage.InsertEXIF(photo, testimage.BuildEXIF(6)))
+	f.Add(testimage.InsertICCProfile(photo, testimage.BuildDisplayP3Profile()))
+	f.Add(buildPNGWithProfile(f, testimage.BuildDisplayP3Profile()))
 	f.Add([]byte(onePixelWebP))
 	f.Fuzz(func(t *testing.T, content []byte) {
 		if header, _, err := image.DecodeConfig(bytes.NewReader(content)); err == nil && header.Width*header.Height > 1<<16 {
@@ -204,7 +205,7 @@ func BenchmarkProcessor(b *testing.B) {
 }
 
 func FuzzApplyOrientation_KeepsPixelCount(f *testing.F) {
-	f.Add(buildEXIF(f, 6))
+	f.Add(testimage.BuildEXIF(6))
 	f.Fuzz(func(t *testing.T, exifData []byte) {
 		size := applyOrientation(imaging.New(2, 3, terracotta), exifData).Bounds().Size()
 		assert.Equal(t, 6, size.X*size.Y)

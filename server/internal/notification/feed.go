@@ -50,7 +50,7 @@ func (s *Service) ListFeed(ctx context.Context, artistID uuid.UUID, page databas
 		return Feed{}, err
 	}
 	var feed Feed
-	err = db.Raw("SELECT count(DISTINCT group_id) FROM notifications WHERE artist_id = ? AND NOT is_read", artistID).
+	err = db.Raw("SELECT count(*) FROM (SELECT DISTINCT group_id FROM notifications WHERE artist_id = ? AND NOT is_read) unread", artistID).
 		Scan(&feed.UnreadCount).Error
 	if err != nil {
 		return Feed{}, fmt.Errorf("count unread notifications of artist %s: %w", artistID, err)
@@ -96,8 +96,10 @@ func markRead(query *gorm.DB, artistID uuid.UUID) error {
 
 // loadEntries returns up to limit entries whose latest notification matches filter, newest first.
 func loadEntries(db, filter *gorm.DB, limit int) ([]Entry, error) {
-	latest := filter.Model(&model.Notification{}).
-		Where("id = (SELECT id FROM notifications members WHERE members.group_id = notifications.group_id ORDER BY id DESC LIMIT 1)").
+	// A row that follows another of its group is not the latest, so a burst costs one lookup and not one per row.
+	candidates := filter.Model(&model.Notification{}).Select("*, lag(group_id) OVER (ORDER BY id DESC) AS newer_group_id")
+	latest := db.Table("(?) AS candidates", candidates).Where("newer_group_id IS DISTINCT FROM group_id").
+		Where("id = (SELECT id FROM notifications WHERE group_id = candidates.group_id ORDER BY id DESC LIMIT 1)").
 		Order("id DESC").Limit(limit)
 	var entries []Entry
 	err := db.Raw(`

@@ -8,7 +8,6 @@ import (
 	"net/http"
 	"time"
 
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 	lru "github.com/hashicorp/golang-lru/v2"
 	"gorm.io/gorm"
@@ -61,9 +60,12 @@ func (h *Handler) RegisterRoutes(router *gin.Engine) error {
 		return fmt.Errorf("parse page templates: %w", err)
 	}
 
-	// Recovery runs inside gzip, which would turn a panic into an empty 200.
-	group := router.Group("", gzip.Gzip(gzip.BestSpeed), middleware.RecoverPanic(h.renderError))
-	r := routes{group: group, renderError: h.renderError}
+	compress, err := middleware.NewCompression()
+	if err != nil {
+		return err
+	}
+	group := router.Group("", middleware.RecoverPanic(h.renderError))
+	r := routes{group: group.Group("", compress), renderError: h.renderError}
 	h.registerSiteRoutes(r)
 	h.registerWaitlistRoutes(r)
 	h.registerOfferRoutes(r)
@@ -75,7 +77,7 @@ func (h *Handler) RegisterRoutes(router *gin.Engine) error {
 	h.registerHealedPhotoRoutes(r)
 
 	// These answer with cached gzip bodies and ZIP files.
-	precompressed := routes{group: router.Group("", middleware.RecoverPanic(h.renderError)), renderError: h.renderError}
+	precompressed := routes{group: group, renderError: h.renderError}
 	h.registerProfileRoutes(precompressed)
 	h.registerRequestFormRoutes(precompressed)
 	h.registerExportRoutes(precompressed)
