@@ -14,9 +14,10 @@ import (
 )
 
 type controls struct {
-	app   *app.App
-	clock *offsetClock
-	inbox *inbox.Inbox
+	app    *app.App
+	clock  *offsetClock
+	inbox  *inbox.Inbox
+	outage *databaseOutage
 }
 
 // newHandler serves the controls under /dev and the real router elsewhere, with CORS for the
@@ -25,6 +26,7 @@ func newHandler(devControls controls) http.Handler {
 	controlRouter := gin.New()
 	group := controlRouter.Group("/dev", requireLoopback)
 	group.PUT("/clock", devControls.setClock)
+	group.PUT("/database", devControls.outage.setMode)
 	group.POST("/inbound-emails", devControls.receiveEmail)
 	devControls.inbox.RegisterRoutes(group)
 

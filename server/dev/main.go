@@ -87,7 +87,11 @@ func runServer(ctx context.Context, listener net.Listener, parsed options) (err 
 	clientInbox.App = replica
 	replica.Services.Realtime.CheckOrigin = isSocketOriginAllowed
 
-	devControls := controls{app: replica, clock: businessClock, inbox: clientInbox}
+	outage, err := newDatabaseOutage(replica.DB)
+	if err != nil {
+		return err
+	}
+	devControls := controls{app: replica, clock: businessClock, inbox: clientInbox, outage: outage}
 	hasDemoData, err := devControls.prepareDemoData(ctx, parsed.shouldLoadDemoData)
 	if err != nil {
 		return err

@@ -15,7 +15,6 @@ CREATE TABLE messages (
     provider_id      text,
     sender_address   text,
     purpose          text NOT NULL,
-    action           jsonb,
     calendar         jsonb,
     supersession_key text NOT NULL,
     is_superseded    boolean NOT NULL,

@@ -53,5 +53,7 @@ export const accountScenarios: Record<string, Scenario> = {
     await reportState('unsubscribe', 'Stop these messages?');
     await pressButton(page, 'Unsubscribe');
     await reportState('unsubscribed', 'You’re unsubscribed');
+    await page.goto(await server.waitForLink(CLIENT_EMAIL, '/bookings/'));
+    await reportState('booking-opted-out', 'You’ve turned messages off');
   },
 };

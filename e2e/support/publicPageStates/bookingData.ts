@@ -4,10 +4,14 @@ import type { DevServer } from '../DevServer';
 
 const PRICING = { priceMinor: 42_000, depositMinor: 10_000 };
 
-/** Submits a request with a photo, and returns its ID and the URL of its client page. */
+/** Submits a request with a photo, and returns its IDs and the URL of its client page. */
 export async function createBooking(server: DevServer, artist: Artist) {
-  const { id } = await artist.submitRequest({ artwork: ['moth'] });
-  return { id, url: await server.waitForLink(CLIENT_EMAIL, '/bookings/') };
+  const { id, clientId } = await artist.submitRequest({ artwork: ['moth'] });
+  return {
+    id,
+    clientId,
+    url: await server.waitForLink(CLIENT_EMAIL, '/bookings/'),
+  };
 }
 
 /** Offers `starts`, and returns the URL of the slot pick page. */

@@ -3,6 +3,7 @@ import { expect, test } from '../fixtures';
 import { fillProfile } from '../profileData';
 import { accountScenarios } from './accountScenarios';
 import { bookingScenarios } from './bookingScenarios';
+import { errorScenarios } from './errorScenarios';
 import { offerScenarios } from './offerScenarios';
 import { profileScenarios } from './profileScenarios';
 import { recordScenarios } from './recordScenarios';
@@ -13,6 +14,7 @@ const scenarios = {
   ...bookingScenarios,
   ...recordScenarios,
   ...accountScenarios,
+  ...errorScenarios,
 };
 
 /** Declares one test per scenario, which calls `inspectState` in each of its states. */

@@ -71,19 +71,23 @@ func formatOffer(locked *lockedRequest, offer model.SlotOffer, billing payment.B
 	for index, startAt := range offer.Starts {
 		lines[index] = formatter.FormatDateTime(startAt)
 	}
+	deadline := "by " + formatter.FormatDateTime(offer.ExpiresAt)
+	if offer.GetPickDeadline().Before(offer.ExpiresAt) {
+		deadline = "soon"
+	}
 	return joinParagraphs(
 		fmt.Sprintf(introduction,
 			display.FormatFirstName(locked.client.Name), nounByAppointmentKind[offer.Kind], display.FormatDuration(offer.DurationMin)),
 		strings.Join(lines, "\n"),
-		formatBilling(formatter, billing),
-		fmt.Sprintf("Please pick by %s. A time is yours once you have picked it.", formatter.FormatDateTime(offer.ExpiresAt)),
+		formatBilling(formatter, billing, offer.Kind),
+		fmt.Sprintf("Please pick %s. A time is yours once you have picked it.", deadline),
 	)
 }
 
 func formatConfirmation(locked *lockedRequest, appointment model.Appointment, billing payment.Billing) string {
 	return joinParagraphs(
 		formatAppointmentNotice(locked, appointment, "is confirmed for"),
-		formatBilling(display.NewArtistFormatter(locked.artist), billing),
+		formatBilling(display.NewArtistFormatter(locked.artist), billing, appointment.Kind),
 	)
 }
 
@@ -110,11 +114,12 @@ func formatStart(owner model.Artist, appointment model.Appointment) string {
 	return display.TimeFormatter{Timezone: appointment.Timezone, ClockFormat: owner.ClockFormat}.FormatDateTime(appointment.StartAt)
 }
 
-// formatBilling returns the price and the outstanding deposit, or "" when there is neither.
-func formatBilling(formatter display.TimeFormatter, billing payment.Billing) string {
+// formatBilling returns the price and the outstanding deposit, or "" when there is neither. It omits
+// the price unless kind is a tattoo, because it would read as the price of a touch-up or consultation.
+func formatBilling(formatter display.TimeFormatter, billing payment.Billing, kind model.AppointmentKind) string {
 	var sentences []string
-	if billing.PriceMinor != nil {
-		sentences = append(sentences, fmt.Sprintf("The price is %s.", display.FormatMoney(*billing.PriceMinor, billing.Currency)))
+	if billing.PriceMinor != nil && kind == model.AppointmentTattoo {
+		sentences = append(sentences, fmt.Sprintf("The total price is %s.", display.FormatMoney(*billing.PriceMinor, billing.Currency)))
 	}
 	deposit := display.FormatMoney(billing.DepositOutstandingMinor, billing.Currency)
 	switch {

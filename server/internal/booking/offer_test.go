@@ -41,6 +41,27 @@ func TestCreateOffer_SendsSortedDistinctStarts(t *testing.T) {
 		"Please pick by Friday 4 June at 09:00 (Berlin time). A time is yours once you have picked it.", actual[0].Body)
 }
 
+func TestCreateOffer_NamesNoDeadlineAfterLastStart(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	offer := f.OfferSlots(f.submitRequest(), 60, f.Server.Clock.Now().AddDate(0, 0, 2))
+
+	assert.Contains(t, f.listMessages(offer.RequestID, model.MessageOffer)[0].Body, "Please pick soon.")
+}
+
+func TestCreateOffer_OmitsTattooPriceForTouchUp(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	requestID := f.ConfirmRequest(f.submitRequest(), mondayAt10, 60).ID
+
+	f.Post("/requests/"+requestID.String()+"/slot-offers", testserver.JSON{
+		"starts": []time.Time{mondayAt14}, "durationMin": 60, "kind": model.AppointmentTouchUp, "pricing": testserver.JSON{"priceMinor": 42000},
+	}).RequireStatus(http.StatusCreated)
+
+	assert.NotContains(t, f.listMessages(requestID, model.MessageOffer)[0].Body, "€420")
+}
+
 func TestCreateOffer_ReplacesOpenOffer(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

@@ -29,7 +29,7 @@ func TestConfirm_SendsOneMessageWithTimeAddressAndDeposit(t *testing.T) {
 
 	expected := "Hi Maya, your appointment is confirmed for Monday 7 June at 14:00 (Berlin time). Please allow 2 hours 30 minutes.\n\n" +
 		"Where: Weserstraße 12, Berlin\n\n" +
-		"The price is €420. A deposit of €100 is due by Thursday 3 June at 09:00 (Berlin time). The details are on your booking page."
+		"The total price is €420. A deposit of €100 is due by Thursday 3 June at 09:00 (Berlin time). The details are on your booking page."
 	assert.Equal(t, []string{expected}, f.listMessageBodies(requestID, model.MessageStatus))
 }
 

@@ -41,6 +41,10 @@ func (s *Service) prepareEnvelope(ctx context.Context, messageID uuid.UUID) (del
 	}
 
 	message := stored
+	var action *model.MessageAction
+	if message.Offer != nil {
+		action = &model.MessageAction{Label: "Pick a time", URL: s.Links.BuildOfferURL(message.Offer.Token, thread.PageToken)}
+	}
 	if message.Kind == model.MessageAutomation {
 		content, err := s.Automations.PrepareContent(ctx, thread, message)
 		if err != nil {
@@ -49,7 +53,7 @@ func (s *Service) prepareEnvelope(ctx context.Context, messageID uuid.UUID) (del
 		if content.IsSkipped {
 			return delivery.Envelope{}, discardMessage(db, messageID)
 		}
-		message.Body, message.Action = content.Body, content.Action
+		message.Body, action = content.Body, content.Action
 	}
 
 	contact, err := s.Clients.ResolveContact(db, thread.Client)
@@ -64,10 +68,10 @@ func (s *Service) prepareEnvelope(ctx context.Context, messageID uuid.UUID) (del
 			return delivery.Envelope{}, err
 		}
 	}
-	return s.buildEnvelope(thread, message, contact)
+	return s.buildEnvelope(thread, message, action, contact)
 }
 
-func (s *Service) buildEnvelope(thread Thread, message model.Message, contact client.Contact) (delivery.Envelope, error) {
+func (s *Service) buildEnvelope(thread Thread, message model.Message, action *model.MessageAction, contact client.Contact) (delivery.Envelope, error) {
 	envelope := delivery.Envelope{
 		Channel:    contact.Channel,
 		To:         contact.Address,
@@ -76,12 +80,9 @@ func (s *Service) buildEnvelope(thread Thread, message model.Message, contact cl
 		// Mail programs start a new conversation when the subject changes.
 		Subject:     "Your tattoo with " + thread.Artist.DisplayName,
 		Body:        message.Body,
-		Action:      message.Action,
+		Action:      action,
 		BookingURL:  s.Links.BuildBookingURL(thread.PageToken),
 		IsAutomated: message.Kind == model.MessageAutomation || message.Kind == model.MessageReceipt,
-	}
-	if message.Offer != nil {
-		envelope.Action = &model.MessageAction{Label: "Pick a time", URL: s.Links.BuildOfferURL(message.Offer.Token)}
 	}
 	var err error
 	if message.ImageID != nil {

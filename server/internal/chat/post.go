@@ -21,7 +21,6 @@ type Outgoing struct {
 	Kind     model.MessageKind
 	Purpose  delivery.Purpose
 	Body     string
-	Action   *model.MessageAction
 	OfferID  *uuid.UUID
 	Calendar *model.MessageCalendar
 	// SupersessionKey, unless empty, stops the retries of earlier messages of Request with that key.
@@ -75,7 +74,6 @@ func (s *Service) NewOutboundMessage(outgoing Outgoing, channel model.Channel) m
 		Channel:         channel,
 		State:           model.MessageQueued,
 		Purpose:         string(outgoing.Purpose),
-		Action:          outgoing.Action,
 		Calendar:        outgoing.Calendar,
 		SupersessionKey: outgoing.SupersessionKey,
 		CreatedAt:       s.Clock.Now(),

@@ -1,4 +1,4 @@
-package web
+package display
 
 import (
 	"strings"
@@ -9,9 +9,19 @@ import (
 
 func TestSplitLinks_ExcludesSentencePunctuation(t *testing.T) {
 	t.Parallel()
-	expected := []textSegment{{Text: "Pay ("}, {Text: "https://pay.example/a?b=1", IsLink: true}, {Text: ")."}}
+	expected := []TextSegment{{Text: "Pay ("}, {Text: "https://pay.example/a?b=1", URL: "https://pay.example/a?b=1"}, {Text: ")."}}
 
-	assert.Equal(t, expected, splitLinks("Pay (https://pay.example/a?b=1)."))
+	assert.Equal(t, expected, SplitLinks("Pay (https://pay.example/a?b=1)."))
+}
+
+func TestSplitLinks_AddsSchemeToHostWithPath(t *testing.T) {
+	t.Parallel()
+	assert.Equal(t, TextSegment{Text: "PayPal.me/inklab", URL: "https://PayPal.me/inklab"}, SplitLinks("Use PayPal.me/inklab, please")[1])
+}
+
+func TestSplitLinks_IgnoresTextWithDotsAndSlashes(t *testing.T) {
+	t.Parallel()
+	assert.Len(t, SplitLinks("12.50/hour, e.g. black/grey, pay@example.com"), 1)
 }
 
 func FuzzSplitLinks_KeepsTextAndLinksOnlyHTTP(f *testing.F) {
@@ -20,10 +30,10 @@ func FuzzSplitLinks_KeepsTextAndLinksOnlyHTTP(f *testing.F) {
 	}
 	f.Fuzz(func(t *testing.T, expected string) {
 		var actual strings.Builder
-		for _, segment := range splitLinks(expected) {
+		for _, segment := range SplitLinks(expected) {
 			actual.WriteString(segment.Text)
-			if segment.IsLink {
-				assert.Regexp(t, `^https?://\S+$`, segment.Text)
+			if segment.URL != "" {
+				assert.Regexp(t, `(?i)^https?://\S+$`, segment.URL)
 			}
 		}
 		assert.Equal(t, expected, actual.String())

@@ -87,7 +87,7 @@ func TestSubmitPhotos_PostsTouchUpRequestToThreadEvenWithoutPhoto(t *testing.T) 
 
 	f.postPhotos(0, url.Values{"isTouchUpRequested": {"yes"}, "note": {"The left wing has faded."}})
 
-	assert.Equal(t, []string{"I'd like a touch-up, please.\n\nThe left wing has faded."}, f.listClientMessages())
+	assert.Equal(t, []string{"I've sent a healed photo, and I'd like a touch-up, please.\n\nThe left wing has faded."}, f.listClientMessages())
 }
 
 func TestSubmitPhotos_StoresRepeatedPostOnce(t *testing.T) {
@@ -99,7 +99,7 @@ func TestSubmitPhotos_StoresRepeatedPostOnce(t *testing.T) {
 	f.postPhotos(1, fields).RequireStatus(http.StatusSeeOther)
 
 	assert.Len(t, f.listPhotos(), 1)
-	assert.Equal(t, []string{"I'd like a touch-up, please."}, f.listClientMessages())
+	assert.Equal(t, []string{"I've sent a healed photo, and I'd like a touch-up, please."}, f.listClientMessages())
 }
 
 func TestSubmitPhotos_RefusesPostWithoutPhotoAndKeepsNote(t *testing.T) {

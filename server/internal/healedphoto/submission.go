@@ -58,7 +58,7 @@ func (s *Service) SubmitPhotos(ctx context.Context, view booking.ClientView, sub
 		}
 		message := chat.Incoming{ID: &submission.ID, Request: view.Request, Body: submission.Note}
 		if submission.IsTouchUpRequested {
-			message.Body = "I'd like a touch-up, please.\n\n" + submission.Note
+			message.Body = "I've sent a healed photo, and I'd like a touch-up, please.\n\n" + submission.Note
 		}
 		return s.Chats.Receive(tx, message)
 	})

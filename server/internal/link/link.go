@@ -32,9 +32,10 @@ type Builder struct {
 // BuildProfileURL returns the booking link of an artist.
 func (b Builder) BuildProfileURL(handle string) string { return b.PublicURL + "/" + handle }
 
-// BuildOfferURL returns the slot pick page of an offer.
-func (b Builder) BuildOfferURL(offerToken string) string {
-	return b.PublicURL + "/offers/" + offerToken
+// BuildOfferURL returns the slot pick page of an offer. Its next parameter is the private page that
+// follows a pick, so the URL must never be shown to the artist.
+func (b Builder) BuildOfferURL(offerToken, pageToken string) string {
+	return b.PublicURL + "/offers/" + offerToken + "?next=/bookings/" + pageToken
 }
 
 // BuildBookingURL returns the private client page of a request.

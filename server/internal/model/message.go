@@ -74,8 +74,7 @@ type Message struct {
 
 	// Purpose is a delivery.Purpose.
 	Purpose string
-	// Action and Calendar may hold tokens of the client. They are never shown to the artist.
-	Action   *MessageAction   `gorm:"serializer:json"`
+	// Calendar holds the reply token. It is never shown to the artist.
 	Calendar *MessageCalendar `gorm:"serializer:json"`
 
 	SupersessionKey string

@@ -1,6 +1,7 @@
 package model
 
 import (
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -34,4 +35,12 @@ type SlotOffer struct {
 	// PickedAppointmentID is the appointment that the pick created or moved.
 	PickedAppointmentID *uuid.UUID
 	CreatedAt           time.Time
+}
+
+// GetPickDeadline returns ExpiresAt, or the last start if that is earlier.
+func (o SlotOffer) GetPickDeadline() time.Time {
+	if lastStart := slices.MaxFunc(o.Starts, time.Time.Compare); lastStart.Before(o.ExpiresAt) {
+		return lastStart
+	}
+	return o.ExpiresAt
 }

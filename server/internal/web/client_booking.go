@@ -24,12 +24,14 @@ type clientBookingData struct {
 	Billing  *billingView
 	Consent  *consentRow
 	Thread   threadView
+	// NewRequestPath is set once the request is completed or cancelled.
+	NewRequestPath string
 }
 
 type openOfferView struct {
-	Path      string
-	Summary   string
-	ExpiresAt string
+	URL      string
+	Summary  string
+	Deadline string
 }
 
 func (h *Handler) registerClientBookingRoutes(r routes) {
@@ -71,6 +73,9 @@ func (h *Handler) renderClientBooking(c *gin.Context, status int, view booking.C
 		Offer:               h.buildOpenOfferView(view),
 	}
 	data.Heading, data.Text = describeRequestState(view, data)
+	if request.Status == model.RequestCompleted || request.Status == model.RequestCancelled {
+		data.NewRequestPath = buildRequestFormPath(view.Artist)
+	}
 	if request.CoverImageID != nil {
 		data.CoverURL = h.Media.SignURLs(*request.CoverImageID).Thumbnail
 	}
@@ -94,9 +99,9 @@ func (h *Handler) buildOpenOfferView(view booking.ClientView) *openOfferView {
 		return nil
 	}
 	return &openOfferView{
-		Path:      buildOfferPath(*offer),
-		Summary:   joinDetails(display.FormatCount(len(offer.Starts), "time")+" on offer", display.FormatDuration(offer.DurationMin)),
-		ExpiresAt: display.NewArtistFormatter(view.Artist).FormatDateTime(offer.ExpiresAt),
+		URL:      h.Links.BuildOfferURL(offer.Token, view.Request.PageToken),
+		Summary:  joinDetails(display.FormatCount(len(offer.Starts), "time")+" on offer", display.FormatDuration(offer.DurationMin)),
+		Deadline: display.NewArtistFormatter(view.Artist).FormatDateTime(offer.GetPickDeadline()),
 	}
 }
 
@@ -105,14 +110,14 @@ func describeRequestState(view booking.ClientView, data clientBookingData) (head
 	switch status := view.Request.Status; {
 	case status == model.RequestNew:
 		return "Request received", artistName + " has your request and will reply here."
-	case status == model.RequestSlotOffered && data.Offer != nil:
+	case data.Offer != nil && len(data.UpcomingAppointments) == 0:
 		return "Time to pick a date", "Nothing is held until you pick, so don’t leave it too long."
 	case status == model.RequestConfirmed && len(data.UpcomingAppointments) > 0:
 		return "You’re booked in", ""
+	case status == model.RequestCompleted, status == model.RequestConfirmed && data.CanSendHealedPhotos:
+		return "Wear it well", "Thank you for coming in. If anything worries you while it heals, write below."
 	case status == model.RequestConfirmed:
 		return "Your booking", "You have no appointment coming up. Write below if you need another."
-	case status == model.RequestCompleted:
-		return "Wear it well", "Thank you for coming in. If anything worries you while it heals, write below."
 	case status == model.RequestDeclined:
 		return "Not this time", artistName + " can’t take on this request."
 	case status == model.RequestCancelled:

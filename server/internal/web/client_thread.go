@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"needlebook/server/internal/booking"
+	"needlebook/server/internal/client"
 	"needlebook/server/internal/database"
 	"needlebook/server/internal/display"
 	"needlebook/server/internal/model"
@@ -18,12 +19,16 @@ const (
 	threadCursorParameter = "before"
 )
 
+var messageNounByChannel = map[model.Channel]string{model.ChannelEmail: "email", model.ChannelWhatsapp: "WhatsApp message"}
+
 type threadView struct {
 	// Messages are oldest first.
 	Messages   []messageView
 	OlderPath  string
 	LatestPath string
 	Zone       string
+	// OptOutNotice is set while the client has opted out.
+	OptOutNotice string
 
 	ReplyPath    string
 	Alert        string
@@ -67,7 +72,21 @@ func (h *Handler) loadThreadView(ctx context.Context, view booking.ClientView, c
 		}
 		thread.Messages = append(thread.Messages, h.buildMessageView(view.Artist, message))
 	}
-	return thread, nil
+	thread.OptOutNotice, err = h.loadOptOutNotice(ctx, view)
+	return thread, err
+}
+
+func (h *Handler) loadOptOutNotice(ctx context.Context, view booking.ClientView) (string, error) {
+	contact, hasContact := client.GetPreferredContact(view.Client)
+	if !hasContact {
+		return "", nil
+	}
+	isOptedOut, err := client.IsOptedOut(h.DB.WithContext(ctx), view.Artist.ID, contact)
+	if err != nil || !isOptedOut {
+		return "", err
+	}
+	return "You’ve turned messages off, so " + view.Artist.DisplayName + " can’t answer or send you reminders. " +
+		"To turn them back on, reply START to an earlier " + messageNounByChannel[contact.Channel] + ".", nil
 }
 
 func (h *Handler) buildMessageView(owner model.Artist, message model.Message) messageView {

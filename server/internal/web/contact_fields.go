@@ -64,12 +64,10 @@ func (h *Handler) buildContactFields(owner model.Artist, posted postedForm) cont
 		Email:   buildEmailField(posted),
 	}
 	if h.IsWhatsappAvailable {
-		// The ISO 4217 code of a national currency starts with its region. EUR selects none.
-		regionCode := cmp.Or(posted.Values.Get(phoneRegionField), owner.Currency[:2])
 		fields.Whatsapp = &whatsappFields{
 			IsSelected: fields.Channel.Value == string(model.ChannelWhatsapp),
 			ArtistName: owner.DisplayName,
-			RegionCode: regionCode,
+			RegionCode: cmp.Or(posted.Values.Get(phoneRegionField), inferPhoneRegion(owner)),
 			Number:     posted.fillField(field{Name: whatsappNumberField, Label: "WhatsApp number", InputType: "tel", Autocomplete: "tel"}),
 		}
 	}

@@ -1,7 +1,9 @@
 package web
 
 import (
+	"cmp"
 	"net/http"
+	"regexp"
 	"slices"
 	"time"
 
@@ -12,6 +14,8 @@ import (
 	"needlebook/server/internal/model"
 )
 
+var clientBookingPathPattern = regexp.MustCompile(`^/bookings/\w+$`)
+
 type offerData struct {
 	Path         string
 	FirstName    string
@@ -21,13 +25,14 @@ type offerData struct {
 	HasFreeSlot  bool
 	IsReschedule bool
 	Deposit      string
-	ExpiresAt    string
+	Deadline     string
 }
 
 type pickedOfferData struct {
-	Time    intervalView
-	Deposit string
-	Alert   string
+	Time     intervalView
+	Deposit  string
+	Alert    string
+	NextPath string
 }
 
 type slotView struct {
@@ -40,7 +45,7 @@ type slotView struct {
 }
 
 // registerOfferRoutes adds the slot pick pages. The artist knows the offer token, so no response
-// here may hold the page token of the request.
+// here may hold a page token that the caller did not supply.
 func (h *Handler) registerOfferRoutes(r routes) {
 	r.get("/offers/:token", h.showOffer)
 	r.post("/offers/:token", h.pickSlot)
@@ -49,6 +54,9 @@ func (h *Handler) registerOfferRoutes(r routes) {
 }
 
 func buildOfferPath(offer model.SlotOffer) string { return "/offers/" + offer.Token }
+
+// getNextPath returns the next parameter if it is the path of a private page, and otherwise "".
+func getNextPath(c *gin.Context) string { return clientBookingPathPattern.FindString(c.Query("next")) }
 
 func (h *Handler) showOffer(c *gin.Context) error {
 	return h.renderOffer(c, http.StatusOK, "")
@@ -69,7 +77,7 @@ func (h *Handler) pickSlot(c *gin.Context) error {
 		refusal := classifyError(c, err)
 		return h.renderOffer(c, refusal.Code.HTTPStatus(), refusal.Detail)
 	}
-	return redirectAfterPost(c, c.Request.URL.Path)
+	return redirectAfterPost(c, cmp.Or(getNextPath(c), c.Request.URL.Path))
 }
 
 // renderOffer shows the offer in its current state. alert is the reason for a refused pick.
@@ -92,7 +100,7 @@ func (h *Handler) renderOffer(c *gin.Context, status int, alert string) error {
 		deposit = display.FormatMoney(billing.DepositOutstandingMinor, billing.Currency)
 	}
 	if isBooked {
-		data := pickedOfferData{Time: h.buildAppointmentInterval(view.Artist, *view.Appointment), Deposit: deposit, Alert: alert}
+		data := pickedOfferData{Time: h.buildAppointmentInterval(view.Artist, *view.Appointment), Deposit: deposit, Alert: alert, NextPath: getNextPath(c)}
 		return h.renderPage(c, status, page{Template: "offer_picked", Title: "You’re booked in", Artist: h.buildArtistView(view.Artist), Data: data})
 	}
 	data := h.buildOfferData(view)
@@ -115,7 +123,7 @@ func (h *Handler) buildOfferData(view booking.OfferView) offerData {
 		Summary:      joinDetails(labelsByAppointmentKind[offer.Kind], display.FormatDuration(offer.DurationMin), price, "times are "+formatter.FormatZone()),
 		HasFreeSlot:  len(view.FreeStarts) > 0,
 		IsReschedule: offer.AppointmentID != nil,
-		ExpiresAt:    formatter.FormatLongDate(offer.ExpiresAt) + ", " + formatter.FormatTime(offer.ExpiresAt),
+		Deadline:     formatter.FormatLongDate(offer.GetPickDeadline()) + ", " + formatter.FormatTime(offer.GetPickDeadline()),
 	}
 	for _, startAt := range offer.Starts {
 		data.Slots = append(data.Slots, slotView{

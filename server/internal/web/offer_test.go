@@ -142,3 +142,34 @@ func TestOffer_NeverRevealsClientPage(t *testing.T) {
 		assert.NotContains(t, actual.Body+actual.Header.Get("Location"), pageToken)
 	}
 }
+
+func TestOffer_PickFromDeliveredLinkRedirectsToClientPage(t *testing.T) {
+	t.Parallel()
+	f := newRequestFixture(t)
+	f.offerStarts(mondayStart)
+	f.Server.RunJobs()
+	offerURL := f.Server.Channel.ListAccepted()[1].Action.URL
+
+	assert.Equal(t, f.bookingPath, f.pickStart(offerURL, mondayStart).Header.Get("Location"))
+}
+
+func TestOffer_ReopenedLinkFromClientPageLinksBack(t *testing.T) {
+	t.Parallel()
+	f := newRequestFixture(t)
+	f.offerStarts(mondayStart)
+	offerURL := f.openPage(f.bookingPath).getLinkTarget("Pick your time")
+
+	f.pickStart(offerURL, mondayStart)
+
+	assert.Equal(t, f.bookingPath, f.openPage(offerURL).getLinkTarget("View your booking"))
+}
+
+func TestOffer_PickIgnoresExternalNextPath(t *testing.T) {
+	t.Parallel()
+	f := newRequestFixture(t)
+	offerPath := f.offerStarts(mondayStart)
+
+	actual := f.pickStart(offerPath+"?next=//example.com"+f.bookingPath, mondayStart)
+
+	assert.Equal(t, offerPath, actual.Header.Get("Location"))
+}

@@ -22,6 +22,6 @@ func (h *Handler) readRateLimitedForm(c *gin.Context, uploads uploadPolicy) (pos
 
 func (h *Handler) newRateLimitError() error {
 	return apperror.New(apperror.CodeRateLimited, fmt.Sprintf(
-		"Your network has reached the limit of %d a minute. Wait a minute, check that any photos are still attached, and send this again.",
+		"Not sent yet: your network has reached the limit of %d a minute. Wait a minute, check that any photos are still attached, and try again.",
 		h.PostsPerMinute))
 }

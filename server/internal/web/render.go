@@ -105,6 +105,9 @@ func (h *Handler) renderError(c *gin.Context, err error) {
 
 func buildErrorNotice(c *gin.Context, refusal *apperror.Error) notice {
 	switch {
+	case refusal.Code.HTTPStatus() >= http.StatusInternalServerError && c.Request.Method == http.MethodGet:
+		retry := &noticeAction{Label: "Try again", URL: "?" + c.Request.URL.RawQuery}
+		return notice{Icon: "circle-alert", Title: "This page didn’t load", Text: refusal.Detail, Action: retry}
 	case refusal.Code != apperror.CodeNotFound:
 		return notice{Icon: "circle-alert", Title: "That didn’t work", Text: refusal.Detail}
 	case c.Param("token") != "":

@@ -139,6 +139,19 @@ func TestRequestForm_RefusesVersionOfAnotherArtist(t *testing.T) {
 	assert.Equal(t, http.StatusNotFound, actual.Status)
 }
 
+func TestRequestForm_PreselectsCountryOfArtist(t *testing.T) {
+	t.Parallel()
+	f := newPageFixture(t)
+	for expected, patch := range map[string]testserver.JSON{
+		"DE": {"timezone": "Europe/Berlin", "currency": "EUR"},
+		"BR": {"timezone": "America/Sao_Paulo", "currency": "BRL"},
+	} {
+		f.updateProfile(patch)
+
+		assert.Equal(t, expected, f.openPage(requestFormPath).getFormValues().Get("phoneRegion"))
+	}
+}
+
 func TestRequestForm_ReadsNationalNumberInSelectedCountry(t *testing.T) {
 	t.Parallel()
 	f := newPageFixture(t)

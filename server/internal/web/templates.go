@@ -5,6 +5,8 @@ import (
 	"fmt"
 	"html/template"
 	"strings"
+
+	"needlebook/server/internal/display"
 )
 
 // parseTemplates returns each file of templates/pages, joined with the layout and the partials,
@@ -14,7 +16,7 @@ func parseTemplates(assets *assetSet) (map[string]*template.Template, error) {
 	layout, err := template.New("layout.gohtml").Funcs(template.FuncMap{
 		"icon":               assets.getIcon,
 		"selectRegionOption": selectRegionOption,
-		"splitLinks":         splitLinks,
+		"splitLinks":         display.SplitLinks,
 		"assetTags":          func() template.HTML { return assetTags },
 	}).ParseFS(embeddedFiles, "templates/layout.gohtml", "templates/partials/*.gohtml")
 	if err != nil {

@@ -100,7 +100,7 @@ func (h *Handler) renderWaitlistEntry(c *gin.Context, subscription waitlist.Subs
 		Artist: h.buildArtistView(owner),
 		Icon:   "bell",
 		Title:  "Join the waitlist?",
-		Text:   "You’ll get one email when " + owner.DisplayName + " opens the books.",
+		Text:   "You’ll get one email each time " + owner.DisplayName + " opens the books.",
 		Action: &noticeAction{Label: "Confirm my place", URL: c.Request.URL.Path, IsPost: true},
 	}
 	if subscription.Entry.ConfirmedAt != nil {

@@ -91,6 +91,14 @@ func TestSend_EscapesBodyOnlyInHTMLPart(t *testing.T) {
 	assert.Contains(t, message.HTML, "Hi O&#39;Neil,<br>&lt;b&gt;see you&lt;/b&gt;")
 }
 
+func TestSend_LinksURLsInHTMLPart(t *testing.T) {
+	t.Parallel()
+	envelope := newEnvelope()
+	envelope.Body = "Pay at https://pay.example/ink."
+
+	assert.Contains(t, sendEnvelope(t, envelope).HTML, `<a href="https://pay.example/ink"`)
+}
+
 func TestSend_SetsThreadingHeaders(t *testing.T) {
 	t.Parallel()
 	envelope := newEnvelope()

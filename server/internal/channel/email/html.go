@@ -8,12 +8,13 @@ import (
 	"strings"
 
 	"needlebook/server/internal/delivery"
+	"needlebook/server/internal/display"
 )
 
 //go:embed layout.gohtml
 var layoutSource string
 
-var layoutTemplate = template.Must(template.New("layout").Parse(layoutSource))
+var layoutTemplate = template.Must(template.New("layout").Funcs(template.FuncMap{"splitLinks": display.SplitLinks}).Parse(layoutSource))
 
 type layoutData struct {
 	delivery.Envelope

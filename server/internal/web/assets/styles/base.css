@@ -56,7 +56,8 @@ body {
   font-size: 0.9375rem;
   line-height: 1.4;
   overflow-wrap: anywhere;
-  -webkit-tap-highlight-color: transparent;
+  /* Mobile Safari applies :active only to elements with a touch listener. */
+  -webkit-tap-highlight-color: var(--gold-tint);
 }
 
 h1,

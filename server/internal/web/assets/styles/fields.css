@@ -26,6 +26,11 @@
   color: var(--secondary);
 }
 
+/* Mobile Safari centres the value of a date input. */
+.input::-webkit-date-and-time-value {
+  text-align: start;
+}
+
 textarea.input {
   min-height: 112px;
   max-height: 60vh;
