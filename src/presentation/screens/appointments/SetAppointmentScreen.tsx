@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { suggestAppointmentKind } from '../../../domain/appointmentKind';
 import { generateId } from '../../../domain/id';
 import type { Schema } from '../../../domain/schema';
 import {
@@ -95,7 +96,7 @@ function AppointmentEditor({
       initialValues={{
         startAt: offer?.starts[0] ?? suggestedStartAt,
         durationMin: suggestedDurationMin,
-        kind: initialKind ?? offer?.kind ?? 'tattoo',
+        kind: initialKind ?? offer?.kind ?? suggestAppointmentKind(request),
         notifyClient: isReachable,
         ...getPricingValues(billing),
       }}
