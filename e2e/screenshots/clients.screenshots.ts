@@ -111,6 +111,9 @@ test('client list and detail', async ({
   await pressButton(page, 'Back');
   await pressButton(page, 'Edit contact');
   await captureScreen(page, 'client-contact');
+  await fillVisibleField(page, 'Email', 'maya.okafor@example.com');
+  await captureScreen(page, 'client-contact-replaced');
+  await fillVisibleField(page, 'Email', 'maya@example.com');
   await pressButton(page, 'Back');
   await findText(page, 'A small lotus').scrollIntoViewIfNeeded();
   await captureScreen(page, 'client-history');

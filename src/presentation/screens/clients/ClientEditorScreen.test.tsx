@@ -24,6 +24,20 @@ it('clears the consent when the number changes', async () => {
   expect(screen.getByRole('switch')).not.toBeChecked();
 });
 
+it.each([
+  ['WhatsApp number', 1],
+  ['Name', 0],
+])(
+  'after a change to %s, shows %i warnings about sent links',
+  async (label, expected) => {
+    fireEvent.changeText(await screen.findByLabelText(label), '');
+
+    expect(screen.queryAllByText(/already sent stop working/)).toHaveLength(
+      expected,
+    );
+  },
+);
+
 it('saves the chosen channel', async () => {
   fireEvent.press(await screen.findByRole('radio', { name: 'WhatsApp' }));
 

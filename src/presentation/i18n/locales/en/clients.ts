@@ -39,6 +39,8 @@ export const clients = {
     editTitle: 'Edit contact',
     added: '{{name}} added',
     saved: 'Contact saved',
+    linkRevocation:
+      'With new contact details, the links you’ve already sent stop working. Your next message has new ones.',
   },
   notes: {
     title: 'Notes and allergies',
