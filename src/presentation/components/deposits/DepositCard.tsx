@@ -71,7 +71,7 @@ export const DepositCard = memo(
 const styles = StyleSheet.create({
   card: { gap: 10, padding: 10 },
   summary: { flexDirection: 'row', gap: spacing.md },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   titleLine: {
     flexDirection: 'row',
     gap: spacing.sm,
