@@ -1,6 +1,6 @@
 import type { Schema } from './schema';
 
-export interface PaymentSuggestion {
+interface PaymentSuggestion {
   source: 'deposit' | 'balance' | 'paid';
   amountMinor: number;
 }

@@ -24,12 +24,9 @@ export function getAppointmentsQueryOptions(api: ApiClient, range: TimeRange) {
   });
 }
 
-export function useAppointmentsQuery(range: TimeRange) {
-  return useQuery(getAppointmentsQueryOptions(useApi(), range));
-}
-
 export function useUpcomingAppointmentsQuery() {
-  return useAppointmentsQuery(getUpcomingRange(useWallClock()));
+  const range = getUpcomingRange(useWallClock());
+  return useQuery(getAppointmentsQueryOptions(useApi(), range));
 }
 
 /** Reads the appointments in a range that a form is editing. The result is not kept. */

@@ -1,8 +1,7 @@
 import { useField } from 'formik';
 import { t } from '../../i18n';
 import { ListGroup } from '../common/ListGroup';
-import { ListRow } from '../common/ListRow';
-import { Toggle } from '../common/Toggle';
+import { ToggleRow } from '../common/ToggleRow';
 
 interface Props {
   enabledText: string;
@@ -15,13 +14,13 @@ export function NotifyClientField({
   disabledText = t('appointments.notification.off'),
 }: Props) {
   const [{ value }, , { setValue }] = useField<boolean>('notifyClient');
-  const label = t('appointments.notification.toggle');
   return (
     <ListGroup>
-      <ListRow
-        title={label}
+      <ToggleRow
+        title={t('appointments.notification.toggle')}
         subtitle={value ? enabledText : disabledText}
-        accessory={<Toggle label={label} value={value} onChange={setValue} />}
+        value={value}
+        onChange={setValue}
       />
     </ListGroup>
   );

@@ -10,8 +10,7 @@ import { Columns } from '../common/Columns';
 import { DateField } from '../common/DateField';
 import { DateTimeField } from '../common/DateTimeField';
 import { ListGroup } from '../common/ListGroup';
-import { ListRow } from '../common/ListRow';
-import { Toggle } from '../common/Toggle';
+import { ToggleRow } from '../common/ToggleRow';
 
 /** Edits `BlockPeriodValues` in the surrounding form. */
 export function BlockPeriodFields() {
@@ -26,15 +25,10 @@ export function BlockPeriodFields() {
   return (
     <>
       <ListGroup>
-        <ListRow
+        <ToggleRow
           title={t('calendar.block.allDay')}
-          accessory={
-            <Toggle
-              label={t('calendar.block.allDay')}
-              value={values.isAllDay}
-              onChange={isAllDay => updateValues({ isAllDay })}
-            />
-          }
+          value={values.isAllDay}
+          onChange={isAllDay => updateValues({ isAllDay })}
         />
       </ListGroup>
       {values.isAllDay ? (

@@ -6,9 +6,8 @@ import { useProfile } from '../../providers/profile';
 import type { ClientContactValues } from '../../validation/clientContactForm';
 import { ChipPicker } from '../common/ChipPicker';
 import { ListGroup } from '../common/ListGroup';
-import { ListRow } from '../common/ListRow';
 import { TextField } from '../common/TextField';
-import { Toggle } from '../common/Toggle';
+import { ToggleRow } from '../common/ToggleRow';
 
 const CHANNEL_OPTIONS = [
   { value: 'email', label: t('common.channel.email') },
@@ -89,16 +88,11 @@ export function ClientContactFields({ namePrefix = '' }: Props) {
       />
       {canUseWhatsapp && (
         <ListGroup>
-          <ListRow
+          <ToggleRow
             title={t('clients.contact.consent')}
             subtitle={t('clients.contact.consentHint')}
-            accessory={
-              <Toggle
-                label={t('clients.contact.consent')}
-                value={consent.value}
-                onChange={consent.setValue}
-              />
-            }
+            value={consent.value}
+            onChange={consent.setValue}
           />
         </ListGroup>
       )}

@@ -40,7 +40,7 @@ export function NumberSheet({ setting, value, onSelect, onClose }: Props) {
           <Card style={styles.stepper}>
             <IconButton
               icon={Minus}
-              label={t('appointments.stepper.decrease')}
+              label={t('common.stepper.decrease')}
               isDisabled={draftValue <= min}
               onPress={() => setDraftValue(Math.max(min, draftValue - step))}
             />
@@ -49,7 +49,7 @@ export function NumberSheet({ setting, value, onSelect, onClose }: Props) {
             </AppText>
             <IconButton
               icon={Plus}
-              label={t('appointments.stepper.increase')}
+              label={t('common.stepper.increase')}
               isDisabled={draftValue >= max}
               onPress={() => setDraftValue(Math.min(max, draftValue + step))}
             />

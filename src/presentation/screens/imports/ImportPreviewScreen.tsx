@@ -3,11 +3,10 @@ import type { Schema } from '../../../domain/schema';
 import { Button } from '../../components/common/Button';
 import { Header } from '../../components/common/Header';
 import { ListGroup } from '../../components/common/ListGroup';
-import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Section } from '../../components/common/Section';
-import { Toggle } from '../../components/common/Toggle';
+import { ToggleRow } from '../../components/common/ToggleRow';
 import { ImportCounts } from '../../components/imports/ImportCounts';
 import { ImportErrorSection } from '../../components/imports/ImportErrorSection';
 import { ImportSampleRow } from '../../components/imports/ImportSampleRow';
@@ -55,19 +54,14 @@ export function ImportPreviewScreen({
         <ImportCounts report={report} />
         {report.newBookingCount > 0 && (
           <ListGroup>
-            <ListRow
+            <ToggleRow
               title={t('imports.preview.reminders')}
               subtitle={t(
                 `imports.preview.${sendReminders ? 'remindersOn' : 'remindersOff'}`,
               )}
-              accessory={
-                <Toggle
-                  label={t('imports.preview.reminders')}
-                  value={sendReminders}
-                  isDisabled={commitImport.isPending}
-                  onChange={setSendReminders}
-                />
-              }
+              value={sendReminders}
+              isDisabled={commitImport.isPending}
+              onChange={setSendReminders}
             />
           </ListGroup>
         )}

@@ -1,7 +1,6 @@
 export const appointments = {
   ordinal: 'Sitting {{ordinal}} of {{total}}',
   status: { completed: 'Done', cancelled: 'Cancelled', noShow: 'No-show' },
-  stepper: { decrease: 'Decrease', increase: 'Increase' },
   section: {
     title_one: 'Appointment',
     title_other: 'Appointments',

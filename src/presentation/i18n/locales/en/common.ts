@@ -43,6 +43,7 @@ export const common = {
     emptyTitle: 'Not saved on this phone yet',
     emptyMessage: 'It will load as soon as you’re back online.',
   },
+  stepper: { decrease: 'Decrease', increase: 'Increase' },
   reorder: {
     dragHandle: 'Drag to move {{label}}',
     moveUp: 'Move up',
