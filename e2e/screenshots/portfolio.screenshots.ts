@@ -114,6 +114,17 @@ test('healed photos', async ({
   await pressButton(page, 'Add to portfolio');
   await findText(page, 'In your portfolio').waitFor();
   await captureScreen(page, 'healed-photos-published');
+  await artist.api.request('post', '/requests/{id}/appointments', {
+    path: { id: booking.id },
+    body: {
+      kind: 'touchUp',
+      startAt: '2027-07-21T09:00:00Z',
+      durationMin: 60,
+      notifyClient: false,
+    },
+  });
+  await findText(page, 'Touch-up booked').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'healed-photos-touch-up');
   await pressButton(page, 'Back');
   await openPortfolio(page);
   await findText(page, 'Healed').waitFor();

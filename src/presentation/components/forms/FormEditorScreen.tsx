@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
+import { useDraftGuard } from '../../hooks/useDraftGuard';
 import type { FormDraftState } from '../../hooks/useFormDraft';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { t } from '../../i18n';
 import { describeDraftState } from '../../i18n/questionText';
 import { discardFormDraft } from '../../store/formDraftStore';
@@ -33,9 +33,7 @@ export function FormEditorScreen({
   children,
 }: Props) {
   const navigation = useNavigation();
-  useUnsavedChangesGuard(hasUnsavedChanges, () =>
-    discardFormDraft(draft.purpose),
-  );
+  useDraftGuard(hasUnsavedChanges, () => discardFormDraft(draft.purpose));
 
   return (
     <Screen

@@ -76,7 +76,7 @@ function ConsentEditor({ form }: { form: Schema<'ConsentForm'> }) {
 export function ConsentEditorScreen() {
   const query = useConsentFormQuery();
   return (
-    <QueryScreen query={query} title={t('consent.editor.title')} shape="fields">
+    <QueryScreen query={query} title={t('consent.editor.title')} shape="cards">
       {form => <ConsentEditor form={form} />}
     </QueryScreen>
   );

@@ -20,7 +20,7 @@ export function ConsentFormScreen() {
   const recordsQuery = useConsentRecordsQuery();
 
   return (
-    <QueryScreen query={formQuery} title={t('consent.title')} shape="rows">
+    <QueryScreen query={formQuery} title={t('consent.title')} shape="cards">
       {form => (
         <Screen
           header={<Header title={t('consent.title')} />}

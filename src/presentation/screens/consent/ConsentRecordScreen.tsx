@@ -154,7 +154,7 @@ function ConsentRecord({ record, savedAt }: Props & { savedAt: number }) {
 export function ConsentRecordScreen({ route }: RouteProps<'ConsentRecord'>) {
   const query = useConsentRecordQuery(route.params.recordId);
   return (
-    <QueryScreen query={query} title={t('consent.record.title')} shape="fields">
+    <QueryScreen query={query} title={t('consent.record.title')} shape="cards">
       {record => (
         <ConsentRecord record={record} savedAt={query.dataUpdatedAt} />
       )}

@@ -7,6 +7,7 @@ import {
 } from '../../../../test/factories/form';
 import { pressButton } from '../../../../test/formActions';
 import { PREVIOUS_SCREEN_TEXT, setUpTestApp } from '../../../../test/TestApp';
+import { useConnectivityStore } from '../../store/connectivityStore';
 import { storeFormDraft, useFormDraftStore } from '../../store/formDraftStore';
 import { FormBuilderScreen } from './FormBuilderScreen';
 
@@ -119,4 +120,18 @@ it('erases the draft when the artist discards it on leaving', async () => {
 
   await screen.findByText(PREVIOUS_SCREEN_TEXT);
   expect(useFormDraftStore.getState().draftsByKey.booking).toBeUndefined();
+});
+
+it('keeps the draft when the artist leaves while offline', async () => {
+  await openBuilder();
+  moveSizeQuestion('moveDown');
+  useConnectivityStore.setState({ hasNetwork: false });
+  await screen.findByText('Offline');
+
+  await pressButton('Back');
+
+  await screen.findByText(PREVIOUS_SCREEN_TEXT);
+  expect(useFormDraftStore.getState().draftsByKey.booking).toMatchObject({
+    questions: [coverUp, size],
+  });
 });

@@ -78,7 +78,7 @@ function FormBuilder({ formVersion }: { formVersion: Schema<'FormVersion'> }) {
 export function FormBuilderScreen() {
   const query = useFormVersionQuery();
   return (
-    <QueryScreen query={query} title={t('forms.title')} shape="fields">
+    <QueryScreen query={query} title={t('forms.title')} shape="cards">
       {formVersion => <FormBuilder formVersion={formVersion} />}
     </QueryScreen>
   );

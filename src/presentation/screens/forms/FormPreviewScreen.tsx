@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Schema } from '../../../domain/schema';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
@@ -8,16 +8,18 @@ import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Thumbnail } from '../../components/common/Thumbnail';
 import { QuestionPreview } from '../../components/forms/QuestionPreview';
+import { SerifHeading } from '../../components/profile/SerifHeading';
 import { t } from '../../i18n';
 import type { RouteProps } from '../../navigation/routes';
 import { useProfile } from '../../providers/profile';
 import { spacing } from '../../theme';
 
-function PageHeading({ text, isTitle }: { text: string; isTitle?: boolean }) {
+function PageIntro({ title, lead }: { title: string; lead: string }) {
   return (
-    <AppText role="heading" style={[styles.heading, isTitle && styles.title]}>
-      {text}
-    </AppText>
+    <View style={styles.intro}>
+      <SerifHeading isLarge>{title}</SerifHeading>
+      <AppText color="textSecondary">{lead}</AppText>
+    </View>
   );
 }
 
@@ -35,10 +37,12 @@ function BookingPage({ children }: PropsWithChildren) {
   const { isWhatsappAvailable } = useProfile();
   return (
     <>
-      <PageHeading text={t('forms.preview.heading')} isTitle />
-      <AppText color="textSecondary">{t('forms.preview.lead')}</AppText>
+      <PageIntro
+        title={t('forms.preview.heading')}
+        lead={t('forms.preview.lead')}
+      />
       {children}
-      <PageHeading text={t('forms.preview.contactHeading')} />
+      <SerifHeading>{t('forms.preview.contactHeading')}</SerifHeading>
       <BuiltInField label={t('forms.preview.name')} />
       {isWhatsappAvailable && (
         <BuiltInField
@@ -55,11 +59,10 @@ function BookingPage({ children }: PropsWithChildren) {
 function ConsentPage({ text, children }: PropsWithChildren<{ text: string }>) {
   return (
     <>
-      <PageHeading text={t('consent.title')} isTitle />
-      <AppText color="textSecondary">{t('consent.preview.lead')}</AppText>
+      <PageIntro title={t('consent.title')} lead={t('consent.preview.lead')} />
       <BuiltInField label={t('consent.record.dateOfBirth')} type="date" />
       {children}
-      <PageHeading text={t('consent.preview.textHeading')} />
+      <SerifHeading>{t('consent.preview.textHeading')}</SerifHeading>
       <Card>
         <AppText>{text}</AppText>
       </Card>
@@ -116,13 +119,5 @@ const styles = StyleSheet.create({
     marginTop: spacing.sm,
   },
   artistText: { flex: 1 },
-  // The system serif stands in for the web font of the public pages.
-  heading: {
-    marginTop: spacing.sm,
-    fontFamily: Platform.select({ ios: 'Times New Roman', default: 'serif' }),
-    fontSize: 26,
-    lineHeight: 30,
-    letterSpacing: -0.5,
-  },
-  title: { marginBottom: -spacing.sm, fontSize: 36, lineHeight: 42 },
+  intro: { gap: spacing.sm },
 });

@@ -66,7 +66,7 @@ export const auth = {
     usedTitle: 'Link already used',
     usedMessage:
       'Each link works once. Ask for a new one if you still need to sign in.',
-    failedTitle: 'That link didn’t work',
+    failedTitle: 'We couldn’t sign you in',
     backToSignIn: 'Back to sign in',
     backToApp: 'Back to Needlebook',
     done: 'You’re signed in',
