@@ -45,6 +45,7 @@ CREATE INDEX ON booking_requests (artist_id, status, is_shortlisted, submitted_a
 
 CREATE INDEX ON booking_requests (artist_id) WHERE has_unread_messages;
 CREATE INDEX ON booking_requests (client_id);
+CREATE INDEX ON booking_requests (client_id, submitted_at, id) WHERE allergy_answer <> '';
 CREATE INDEX ON booking_requests (client_id) WHERE allergy_answer <> '';
 CREATE INDEX ON booking_requests (form_version_id);
 CREATE INDEX ON booking_requests (cover_image_id) WHERE cover_image_id IS NOT NULL;

@@ -15,8 +15,8 @@ import (
 
 const summaryColumns = `clients.*,
 	(SELECT count(*) FROM booking_requests WHERE client_id = clients.id) AS request_count,
-	(SELECT jsonb_agg(allergy_answer ORDER BY submitted_at, id) FROM booking_requests
-		WHERE client_id = clients.id AND allergy_answer <> '') AS allergy_answers,
+	to_json(NULLIF(ARRAY(SELECT allergy_answer FROM booking_requests
+		WHERE client_id = clients.id AND allergy_answer <> '' ORDER BY submitted_at, id), '{}')) AS allergy_answers,
 	(SELECT count(*) FROM booking_requests JOIN appointments ON appointments.request_id = booking_requests.id
 		WHERE booking_requests.client_id = clients.id AND appointments.is_no_show) AS no_show_count`
 
