@@ -4,7 +4,7 @@ import {
   pickFiles,
   pressButton,
 } from '../support/appActions';
-import { type Artist, getArtworkPath } from '../support/Artist';
+import { getArtworkPath } from '../support/Artist';
 import {
   CLIENT_WHATSAPP_NUMBER,
   exhaustRetries,
@@ -16,26 +16,12 @@ import {
 } from '../support/chatActions';
 import { expect, test } from '../support/fixtures';
 import { disconnectNetwork } from '../support/network';
+import { openRequest } from '../support/requestActions';
 import { captureLoadStates, captureScreen } from './capture';
+import { createReplyTemplates } from './sampleReplyTemplates';
+import { LONG_NAME } from './sampleRequests';
 
-const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Vega';
-
-async function createReplyTemplates(artist: Artist): Promise<void> {
-  for (const body of [
-    {
-      title: 'Deposit',
-      template:
-        'Hi {client_name}, a €100 deposit holds your slot and comes off the final price.',
-    },
-    {
-      title: 'Photo of the placement',
-      template:
-        'Could you send a photo of the area in daylight, standing relaxed? It helps me size the design.',
-    },
-  ]) {
-    await artist.api.request('post', '/reply-templates', { body });
-  }
-}
+const SKETCH_PATHS = [getArtworkPath('moth'), getArtworkPath('sun')];
 
 test.describe.configure({ timeout: 300_000 });
 
@@ -89,10 +75,7 @@ test('chat', async ({ artist, clientPage, openSignedInApp, page, server }) => {
   await clientPage.getByRole('radio').first().check();
   await pressButton(clientPage, /^Book/);
   await expect(findListItem(page, 'Slots offered')).toContainText('Booked');
-  await pickFiles(page, 'Attach photos', [
-    getArtworkPath('moth'),
-    getArtworkPath('sun'),
-  ]);
+  await pickFiles(page, 'Attach photos', SKETCH_PATHS);
   await findComposer(page).fill(
     'Two first sketches. The moth has finer lines, and the sun would age better.',
   );
@@ -107,6 +90,26 @@ test('chat', async ({ artist, clientPage, openSignedInApp, page, server }) => {
   await pressButton(page, 'Send');
   await findListItem(page, 'Not sent').waitFor();
   await captureScreen(page, 'chat-offline');
+});
+
+test('chat with a deleted photo', async ({
+  artist,
+  openApp,
+  openSignedInApp,
+  page,
+}) => {
+  await artist.submitRequest();
+  await openSignedInApp();
+  await openChat(page);
+  await pickFiles(page, 'Attach photos', SKETCH_PATHS);
+  await findComposer(page).fill('Two first sketches');
+
+  // The browser discards picked files at a restart.
+  await openApp();
+  await openChat(page);
+  await pressButton(page, 'Send');
+  await expect(findListItem(page, 'Attach it again')).toHaveCount(2);
+  await captureScreen(page, 'chat-photo-missing');
 });
 
 test('chats and notifications', async ({
@@ -137,7 +140,7 @@ test('chats and notifications', async ({
     await artist.submitRequest({ name, email, artwork: [...artwork] });
     await replyFromInbox(clientPage, server, { contact: email, text });
   }
-  await pressButton(page, /Maximiliana/);
+  await pressButton(page, /Maximiliane/);
   await findListItem(page, 'Request receipt').waitFor();
   await captureScreen(page, 'chat-opted-out');
   await pressButton(page, 'Back');
@@ -150,6 +153,7 @@ test('chats and notifications', async ({
   await page.getByRole('searchbox').fill('Zoe');
   await findText(page, /No results/).waitFor();
   await captureScreen(page, 'chats-no-results');
+  await pressButton(page, 'Clear search');
 
   await artist.api.request('post', '/requests', {
     body: {
@@ -164,90 +168,20 @@ test('chats and notifications', async ({
   await findText(page, 'Jonas Weber replied').waitFor();
   await captureScreen(page, 'notifications');
   await pressButton(page, 'Back');
+  await openRequest(page, 'Jonas Weber');
+  await findText(page, 'History').waitFor();
+  await captureScreen(page, 'request-detail-unread');
+  await pressButton(page, 'Back');
   await openChat(page, 'Confirmed');
   await findText(page, 'No messages yet').waitFor();
   await captureScreen(page, 'chat-no-contact');
-});
 
-test('notification settings and banner', async ({
-  artist,
-  openSignedInApp,
-  page,
-}) => {
-  await captureLoadStates(
-    page,
-    'notifications',
-    /\/notifications$/,
-    async () => {
-      await openSignedInApp();
-      await pressButton(page, /^Notifications/);
-    },
-  );
-  await findText(page, 'Nothing new yet').waitFor();
-  await captureScreen(page, 'notifications-empty');
-
-  await pressButton(page, 'Notification settings');
-  await captureScreen(page, 'notification-settings');
-  await pressButton(page, /Remind me/);
-  await captureScreen(page, 'notification-settings-reminder');
-
-  await page.goto(`${page.url()}&banners`);
-  await artist.submitRequest({ artwork: ['moth'] });
-  await page.getByRole('button', { name: /^Push notification/ }).waitFor();
-  await page.getByRole('button', { name: /^Maya Okafor/ }).waitFor();
-  await captureScreen(page, 'push-banner');
-
-  await page.goto(`${page.url()}&denyPush`);
-  await pressButton(page, /^Notifications/);
-  await pressButton(page, 'Notification settings');
-  await captureScreen(page, 'notification-settings-denied');
-});
-
-test('automations and saved replies', async ({
-  artist,
-  openSignedInApp,
-  page,
-}) => {
-  await openSignedInApp();
-  await openTab(page, 'Studio');
-  await pressButton(page, /Saved replies/);
-  await findText(page, 'No saved replies yet').waitFor();
-  await captureScreen(page, 'saved-replies-empty');
-  await pressButton(page, 'Add a saved reply');
-  await pressButton(page, 'Save');
-  await captureScreen(page, 'saved-reply-editor-validation');
-  await createReplyTemplates(artist);
-  await page.getByRole('textbox', { name: 'Title' }).fill('Finding the studio');
-  await page
-    .getByRole('textbox', { name: 'Reply' })
-    .fill('Ring the bell marked {artist_name}. We’re on the second floor.');
-  await pressButton(page, 'Save');
-  await findText(page, 'Photo of the placement').waitFor();
-  await page.getByRole('status').waitFor({ state: 'hidden' });
-  await captureScreen(page, 'saved-replies');
-  await pressButton(page, /^Deposit/);
-  await findText(page, 'Preview').waitFor();
-  await captureScreen(page, 'saved-reply-editor');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
-
-  await captureLoadStates(page, 'automations', /\/automations$/, () =>
-    pressButton(page, /Automations/),
-  );
-  await findText(page, 'Week reminder').waitFor();
-  await captureScreen(page, 'automations');
-  await pressButton(page, 'Edit message: Day reminder');
-  await findText(page, 'Preview').waitFor();
-  await captureScreen(page, 'automation-editor');
-  await findComposer(page).fill(
-    'See you at {time}, {client_name}. Bring {price} in cash.',
-  );
-  await findText(page, /can’t be filled in/).waitFor();
-  await pressButton(page, 'Save');
-  await page.getByRole('alert').waitFor();
-  await captureScreen(page, 'automation-editor-validation');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Discard');
   await disconnectNetwork(page);
-  await captureScreen(page, 'automations-offline');
+  await pressButton(page, /^Notifications/);
+  await captureScreen(page, 'notifications-offline');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Chats');
+  await captureScreen(page, 'chats-offline');
 });

@@ -1,5 +1,6 @@
 import { findText, pressButton } from '../support/appActions';
 import { test } from '../support/fixtures';
+import { disconnectNetwork } from '../support/network';
 import { MONDAY_AT_10 } from '../support/requestActions';
 import { captureLoadStates, captureScreen } from './capture';
 import { submitSampleRequests } from './sampleRequests';
@@ -59,10 +60,14 @@ test('filter and selection', async ({ page, artist, openSignedInApp }) => {
   await findText(page, 'Priya Nair').waitFor();
   await captureScreen(page, 'requests-filtered');
 
-  await pressButton(page, 'Select');
+  await captureLoadStates(page, 'request-selection', /limit=100/, () =>
+    pressButton(page, 'Select'),
+  );
   await pressButton(page, 'All but shortlisted');
   await captureScreen(page, 'request-selection');
   await pressButton(page, 'Decline selected');
   await page.getByRole('switch').waitFor();
   await captureScreen(page, 'bulk-decline');
+  await disconnectNetwork(page);
+  await captureScreen(page, 'bulk-decline-offline');
 });
