@@ -137,6 +137,10 @@ test('request detail in later stages', async ({
   await chooseRequestAction(page, 'Mark completed');
   await page.getByRole('alertdialog').waitFor();
   await captureScreen(page, 'request-detail-complete');
+  await pressButton(page, 'Mark completed');
+  await page.getByLabel('Status: Completed').waitFor();
+  await pressButton(page, 'More actions');
+  await captureScreen(page, 'request-detail-completed');
 });
 
 test('offer slot', async ({ page, artist, openSignedInApp }) => {

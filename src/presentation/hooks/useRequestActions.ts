@@ -16,6 +16,16 @@ import { useWithdrawOffer } from '../queries/slotOffers';
 import { requestConfirmation } from '../store/confirmationStore';
 import { showToast } from '../store/toastStore';
 
+/** A touch-up after completion is a new booking, so the server lists no action for it. */
+export type RequestAction = Schema<'RequestAction'> | 'bookTouchUp';
+
+/** In order of preference. */
+const FORWARD_ACTIONS: Schema<'RequestAction'>[] = [
+  'complete',
+  'offerSlot',
+  'confirm',
+];
+
 interface ActionControl {
   label: string;
   icon: Glyph;
@@ -35,7 +45,7 @@ function confirmCompletion(hasUpcomingAppointment: boolean): Promise<boolean> {
   });
 }
 
-/** Returns the control of every request action. `request.allowedActions` says which ones apply. */
+/** Returns the control of every request action. `allowedActions` says which ones apply. */
 export function useRequestActions(request: Schema<'BookingRequest'>) {
   const { id: requestId, openOffer } = request;
   const navigation = useNavigation();
@@ -54,7 +64,7 @@ export function useRequestActions(request: Schema<'BookingRequest'>) {
   const openSetAppointment = () =>
     navigation.navigate('SetAppointment', { requestId });
 
-  const controls: Record<Schema<'RequestAction'>, ActionControl> = {
+  const controls: Record<RequestAction, ActionControl> = {
     moveToConsultation: {
       label: t('requests.actions.moveToConsultation'),
       icon: MessagesSquare,
@@ -91,6 +101,15 @@ export function useRequestActions(request: Schema<'BookingRequest'>) {
         }
       },
     },
+    bookTouchUp: {
+      label: t('requests.actions.bookTouchUp'),
+      icon: CalendarPlus,
+      onPress: () =>
+        navigation.navigate('NewBooking', {
+          clientId: request.client.id,
+          kind: 'touchUp',
+        }),
+    },
     decline: {
       label: t('requests.actions.decline'),
       icon: CircleX,
@@ -112,16 +131,19 @@ export function useRequestActions(request: Schema<'BookingRequest'>) {
     },
   };
 
-  const forwardActions: Schema<'RequestAction'>[] = openOffer
-    ? ['complete', 'confirm']
-    : ['complete', 'offerSlot', 'confirm'];
+  const allowedActions: RequestAction[] =
+    request.status === 'completed'
+      ? [...request.allowedActions, 'bookTouchUp']
+      : request.allowedActions;
 
   return {
     controls,
-    /** The action that leads to the next stage. There is none while an appointment is still to come. */
-    primaryAction: hasUpcomingAppointment
-      ? undefined
-      : forwardActions.find(action => request.allowedActions.includes(action)),
+    allowedActions,
+    /** The action that leads to the next stage. There is none while an offer is open or an appointment is upcoming. */
+    primaryAction:
+      hasUpcomingAppointment || openOffer
+        ? undefined
+        : FORWARD_ACTIONS.find(action => allowedActions.includes(action)),
     isBusy: statusMutation.isPending || withdrawal.isPending,
   };
 }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { string } from 'yup';
 import { MAX_MESSAGE_LENGTH } from '../../../domain/messageText';
 import { t } from '../../i18n';
+import { requestConfirmation } from '../../store/confirmationStore';
 import { createTextSchema } from '../../validation/fieldSchemas';
 import { NotifyClientField } from '../appointments/NotifyClientField';
 import { ReplyTemplateSheet } from '../chat/ReplyTemplateSheet';
@@ -32,6 +33,14 @@ export function toClientMessageInput({
   return { notifyClient, message: notifyClient ? message.trim() : undefined };
 }
 
+function confirmReplacement(): Promise<boolean> {
+  return requestConfirmation({
+    title: t('requests.clientMessage.replacement.title'),
+    message: t('requests.clientMessage.replacement.message'),
+    confirmLabel: t('requests.clientMessage.replacement.confirm'),
+  });
+}
+
 interface Props {
   /** Fills the placeholders of a saved reply for this request. */
   requestId?: string;
@@ -47,9 +56,18 @@ export function ClientMessageFields({
   isTemplate = false,
   hint,
 }: Props) {
-  const { values, setFieldValue } = useFormikContext<ClientMessageValues>();
+  const { values, initialValues, setFieldValue } =
+    useFormikContext<ClientMessageValues>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = t('requests.clientMessage.label');
+
+  async function replaceMessage(text: string): Promise<void> {
+    const hasEdits =
+      values.message !== '' && values.message !== initialValues.message;
+    if (!hasEdits || (await confirmReplacement())) {
+      setFieldValue('message', text);
+    }
+  }
 
   return (
     <>
@@ -77,7 +95,7 @@ export function ClientMessageFields({
       {isSheetOpen && (
         <ReplyTemplateSheet
           requestId={requestId}
-          onSelect={text => setFieldValue('message', text)}
+          onSelect={replaceMessage}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

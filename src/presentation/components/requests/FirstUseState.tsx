@@ -17,7 +17,7 @@ import { Section } from '../common/Section';
 /** Renders nothing once every step is done. */
 function SetupChecklist() {
   const navigation = useNavigation();
-  const { published } = useProfile();
+  const { published, studioAddress } = useProfile();
   const summary = useStudioSummaryQuery().data;
   if (!summary) {
     return null;
@@ -25,6 +25,7 @@ function SetupChecklist() {
 
   const steps = [
     { name: 'publish', route: 'ProfileEditor', isDone: published },
+    { name: 'address', route: 'ProfileEditor', isDone: studioAddress !== '' },
     {
       name: 'hours',
       route: 'Availability',

@@ -2,7 +2,10 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 import type { Schema } from '../../../domain/schema';
-import { useRequestActions } from '../../hooks/useRequestActions';
+import {
+  type RequestAction,
+  useRequestActions,
+} from '../../hooks/useRequestActions';
 import { t } from '../../i18n';
 import { useWallClock } from '../../providers/profile';
 import { useUpdateRequestMutation } from '../../queries/request';
@@ -12,12 +15,13 @@ import { IconButton } from '../common/IconButton';
 import { MenuSheet } from '../common/MenuSheet';
 
 /** In menu order. The footer always has the chat. */
-const MENU_ACTIONS: Schema<'RequestAction'>[] = [
+const MENU_ACTIONS: RequestAction[] = [
   'moveToConsultation',
   'offerSlot',
   'confirm',
   'addAppointment',
   'complete',
+  'bookTouchUp',
   'withdrawOffer',
   'decline',
   'cancel',
@@ -48,10 +52,10 @@ function ShortlistButton({ request }: Props) {
 
 export function RequestDetailHeader({ request }: Props) {
   const clock = useWallClock();
-  const { controls, isBusy } = useRequestActions(request);
+  const { controls, allowedActions, isBusy } = useRequestActions(request);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
-  const { allowedActions, client } = request;
+  const { client } = request;
   const menuItems = MENU_ACTIONS.filter(action =>
     allowedActions.includes(action),
   ).map(action => {

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildRequest } from '../../../../test/factories/booking';
+import { buildReplyTemplate } from '../../../../test/factories/chat';
 import { buildStatusMessageTemplates } from '../../../../test/factories/requestContent';
 import { pressByRole } from '../../../../test/pressByRole';
 import { PREVIOUS_SCREEN_TEXT, setUpTestApp } from '../../../../test/TestApp';
@@ -83,23 +84,37 @@ it('refuses an empty message while it is turned on', async () => {
   );
 });
 
-it('replaces the message with a saved reply', async () => {
-  app.server.stub('get', '/reply-templates', {
-    items: [
-      {
-        id: 'reply-1',
-        title: 'Fully booked',
-        template: 'Sorry {client_name}',
-        text: 'Sorry Maya',
-      },
-    ],
+describe('a saved reply', () => {
+  const { text } = buildReplyTemplate();
+
+  async function selectSavedReply(): Promise<void> {
+    await pressByRole('button', 'Use a saved reply');
+    await pressByRole('button', /Deposit/);
+  }
+
+  beforeEach(() => {
+    app.server.stub('get', '/reply-templates', {
+      items: [buildReplyTemplate()],
+    });
+    renderEditor('declined');
   });
-  renderEditor('declined');
 
-  await pressByRole('button', 'Use a saved reply');
-  await pressByRole('button', /Fully booked/);
+  it('replaces the default message', async () => {
+    await selectSavedReply();
 
-  expect(await screen.findByDisplayValue('Sorry Maya')).toBeOnTheScreen();
+    expect(await screen.findByDisplayValue(text)).toBeOnTheScreen();
+  });
+
+  it('replaces an edited message only after confirmation', async () => {
+    fireEvent.changeText(await screen.findByLabelText('Message'), 'Try Jo.');
+
+    await selectSavedReply();
+
+    await screen.findByText('Replace your message?');
+    expect(screen.queryByDisplayValue(text)).toBeNull();
+    await pressByRole('button', 'Replace');
+    expect(await screen.findByDisplayValue(text)).toBeOnTheScreen();
+  });
 });
 
 it('says when the client cannot be told', async () => {

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   buildAppointment,
+  buildBilling,
   buildClient,
   buildRequest,
   buildSlotOffer,
@@ -151,6 +152,35 @@ it('leads with Confirm when slots cannot be offered', async () => {
   expect(app.navigations).toMatchObject([
     { name: 'SetAppointment', params: { requestId: 'request-1' } },
   ]);
+});
+
+it('leads with the chat while an offer is open', async () => {
+  renderDetail({ status: 'slotOffered', openOffer: buildSlotOffer() });
+
+  await screen.findByRole('button', { name: 'Open chat' });
+  expect(screen.queryByRole('button', { name: /^(Confirm|Offer)/ })).toBeNull();
+});
+
+it('books a touch-up of a completed request as a new booking', async () => {
+  renderDetail({ status: 'completed', allowedActions: ['sendMessage'] });
+
+  await chooseMenuAction('Book a touch-up');
+
+  await waitFor(() =>
+    expect(app.navigations).toMatchObject([
+      { name: 'NewBooking', params: { clientId: 'client-1', kind: 'touchUp' } },
+    ]),
+  );
+});
+
+it('shows a due deposit above the answers', async () => {
+  renderDetail({
+    idea: 'Luna moth',
+    billing: buildBilling({ depositMinor: 10000, depositState: 'due' }),
+  });
+
+  const [first] = await screen.findAllByText(/^(Luna moth|Price and deposit)$/);
+  expect(first).toHaveTextContent('Price and deposit');
 });
 
 it('withdraws the open offer after asking', async () => {

@@ -1,19 +1,10 @@
 import { useEffect } from 'react';
-import { listRequestPhotos } from '../../../domain/requestContent';
-import { AppointmentSection } from '../../components/appointments/AppointmentSection';
-import { OfferCard } from '../../components/chat/OfferCard';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Screen } from '../../components/common/Screen';
-import { BillingSection } from '../../components/deposits/BillingSection';
-import { HealedPhotoSection } from '../../components/portfolio/HealedPhotoSection';
-import { ClientSection } from '../../components/requests/ClientSection';
-import { HistorySection } from '../../components/requests/HistorySection';
-import { PhotoMosaic } from '../../components/requests/PhotoMosaic';
-import { RequestAnswers } from '../../components/requests/RequestAnswers';
 import { RequestDetailFooter } from '../../components/requests/RequestDetailFooter';
 import { RequestDetailHeader } from '../../components/requests/RequestDetailHeader';
-import { StageBar } from '../../components/requests/StageBar';
+import { RequestSections } from '../../components/requests/RequestSections';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { t } from '../../i18n';
 import type { RouteProps } from '../../navigation/routes';
@@ -49,18 +40,7 @@ export function RequestDetailScreen({ route }: RouteProps<'RequestDetail'>) {
           savedAt={query.dataUpdatedAt}
         >
           <ScrollContent refreshControl={refreshControl}>
-            <StageBar request={request} />
-            {request.openOffer && <OfferCard offer={request.openOffer} />}
-            <AppointmentSection
-              request={request}
-              appointmentId={appointmentId}
-            />
-            <PhotoMosaic photos={listRequestPhotos(request)} />
-            <RequestAnswers request={request} />
-            <BillingSection request={request} />
-            <HealedPhotoSection request={request} />
-            <ClientSection client={request.client} />
-            <HistorySection request={request} />
+            <RequestSections request={request} appointmentId={appointmentId} />
           </ScrollContent>
         </Screen>
       )}

@@ -110,7 +110,7 @@ it('shows the checklist to an artist without requests', async () => {
 
   renderRequests([]);
 
-  expect(await screen.findByText('Get ready · 1 of 3')).toBeOnTheScreen();
+  expect(await screen.findByText('Get ready · 1 of 4')).toBeOnTheScreen();
   expect(
     screen.getByText('No requests yet — share your booking link'),
   ).toBeOnTheScreen();

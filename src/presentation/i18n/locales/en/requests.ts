@@ -16,6 +16,7 @@ export const requests = {
     message: 'Put it in your Instagram bio and every request lands here.',
     checklist: 'Get ready · {{doneCount}} of {{total}}',
     publish: 'Publish your page',
+    address: 'Add your studio address',
     hours: 'Check your hours',
     portfolio: 'Add your work',
   },
@@ -103,6 +104,7 @@ export const requests = {
     withdrawOffer: 'Withdraw offer',
     confirm: 'Confirm',
     addAppointment: 'Add a sitting',
+    bookTouchUp: 'Book a touch-up',
     complete: 'Mark completed',
     decline: 'Decline',
     cancel: 'Cancel booking',
@@ -113,7 +115,7 @@ export const requests = {
   completion: {
     title: 'Mark this tattoo completed?',
     message:
-      'This closes the request for good. Aftercare and the follow-up still go out.',
+      'This closes the request for good. Aftercare and the follow-up still go out. A touch-up will be a new booking.',
     upcomingMessage:
       'This closes the request for good, and cancels any further sittings still to come. To finish just one sitting, mark that appointment as done instead.',
     keep: 'Not yet',
@@ -147,7 +149,7 @@ export const requests = {
     limit: 'You can offer up to {{max}} slots. Tap one to remove it.',
     inOpenOffer: 'Offered',
     inOpenOfferLabel: '{{time}}, also offered to another client',
-    term: '{{name}} has 72 hours to choose',
+    term: '{{name}} has up to 72 hours to choose',
     send_zero: 'Pick a slot',
     send_one: 'Send {{count}} slot',
     send_other: 'Send {{count}} slots',
@@ -168,5 +170,10 @@ export const requests = {
     label: 'Message',
     required: 'Write a message, or turn the message off.',
     useSavedReply: 'Use a saved reply',
+    replacement: {
+      title: 'Replace your message?',
+      message: 'The saved reply takes the place of what you’ve written.',
+      confirm: 'Replace',
+    },
   },
 } as const;
