@@ -101,7 +101,7 @@ export function SlotDayList({
           <NoSlotsState durationMin={durationMin} />
         ) : (
           <View style={styles.fullWidth}>
-            <QueryFallback query={slotsQuery} shape="fields" />
+            <QueryFallback query={slotsQuery} shape="cards" />
           </View>
         )
       }

@@ -27,7 +27,7 @@ export function AutomationsScreen() {
           ))}
         </ScrollContent>
       ) : (
-        <QueryFallback query={query} shape="fields" />
+        <QueryFallback query={query} shape="cards" />
       )}
     </Screen>
   );

@@ -55,7 +55,7 @@ export function ReplyTemplatesScreen({
           ))}
         </ScrollContent>
       ) : (
-        <QueryFallback query={query} shape="fields" />
+        <QueryFallback query={query} shape="cards" />
       )}
     </Screen>
   );
