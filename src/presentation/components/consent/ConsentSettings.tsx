@@ -7,7 +7,7 @@ import { useUpdateConsentFormMutation } from '../../queries/consentForm';
 import { showToast } from '../../store/toastStore';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
-import { Toggle } from '../common/Toggle';
+import { ToggleRow } from '../common/ToggleRow';
 
 /** The switch of the consent form, which saves at once, and the link to its editor. */
 export function ConsentSettings({ form }: { form: Schema<'ConsentForm'> }) {
@@ -28,18 +28,13 @@ export function ConsentSettings({ form }: { form: Schema<'ConsentForm'> }) {
 
   return (
     <ListGroup>
-      <ListRow
+      <ToggleRow
         title={t('consent.toggle')}
         subtitle={t(isEnabled ? 'consent.enabledHint' : 'consent.disabledHint')}
-        accessory={
-          <Toggle
-            label={t('consent.toggle')}
-            value={isEnabled}
-            isDisabled={updateForm.isPending}
-            needsConnection
-            onChange={setEnabled}
-          />
-        }
+        value={isEnabled}
+        isDisabled={updateForm.isPending}
+        needsConnection
+        onChange={setEnabled}
       />
       <ListRow
         title={t('consent.content')}

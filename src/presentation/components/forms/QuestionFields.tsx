@@ -11,10 +11,9 @@ import { sizes } from '../../theme';
 import { Card } from '../common/Card';
 import { ChipPicker } from '../common/ChipPicker';
 import { ListGroup } from '../common/ListGroup';
-import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
 import { TextField } from '../common/TextField';
-import { Toggle } from '../common/Toggle';
+import { ToggleRow } from '../common/ToggleRow';
 import { OptionListField } from './OptionListField';
 import { QuestionPreview } from './QuestionPreview';
 
@@ -56,16 +55,11 @@ export function QuestionFields({ purpose }: { purpose: FormPurpose }) {
       )}
       {isChoiceType(values.type) && <OptionListField name="options" />}
       <ListGroup>
-        <ListRow
+        <ToggleRow
           title={t('forms.question.required')}
           subtitle={t('forms.question.requiredHint')}
-          accessory={
-            <Toggle
-              label={t('forms.question.required')}
-              value={values.required}
-              onChange={isRequired => setFieldValue('required', isRequired)}
-            />
-          }
+          value={values.required}
+          onChange={isRequired => setFieldValue('required', isRequired)}
         />
       </ListGroup>
       <Section title={t('forms.question.preview')}>

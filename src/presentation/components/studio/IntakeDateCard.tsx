@@ -5,8 +5,7 @@ import { formatTimezone } from '../../i18n/timeText';
 import { useWallClock } from '../../providers/profile';
 import { DateTimeField } from '../common/DateTimeField';
 import { ListGroup } from '../common/ListGroup';
-import { ListRow } from '../common/ListRow';
-import { Toggle } from '../common/Toggle';
+import { ToggleRow } from '../common/ToggleRow';
 
 interface Props {
   name: 'intakeOpensAt' | 'intakeClosesAt';
@@ -22,12 +21,11 @@ export function IntakeDateCard({ name, defaultInstant, isRequired }: Props) {
   const [{ value }, { error }, { setValue }] = useField<string | undefined>(
     name,
   );
-  const label = t(`studio.intake.${name}.toggle`);
 
   return (
     <ListGroup>
-      <ListRow
-        title={label}
+      <ToggleRow
+        title={t(`studio.intake.${name}.toggle`)}
         subtitle={
           value
             ? t(`studio.intake.${name}.set`, {
@@ -35,14 +33,9 @@ export function IntakeDateCard({ name, defaultInstant, isRequired }: Props) {
               })
             : t(`studio.intake.${name}.unset`)
         }
-        accessory={
-          <Toggle
-            label={label}
-            value={value !== undefined}
-            isDisabled={isRequired}
-            onChange={isSet => setValue(isSet ? defaultInstant : undefined)}
-          />
-        }
+        value={value !== undefined}
+        isDisabled={isRequired}
+        onChange={isSet => setValue(isSet ? defaultInstant : undefined)}
       />
       {value !== undefined && (
         <View style={styles.fields}>

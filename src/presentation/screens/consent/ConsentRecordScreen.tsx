@@ -14,7 +14,7 @@ import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Section } from '../../components/common/Section';
-import { Toggle } from '../../components/common/Toggle';
+import { ToggleRow } from '../../components/common/ToggleRow';
 import { SignatureCard } from '../../components/consent/SignatureCard';
 import { AnswerList } from '../../components/requests/AnswerList';
 import { t } from '../../i18n';
@@ -49,22 +49,15 @@ function IdentityCard({ record }: Props) {
           </AppText>
         }
       />
-      <ListRow
+      <ToggleRow
         title={t('consent.record.idChecked')}
         subtitle={t('consent.record.idCheckedHint')}
-        accessory={
-          <Toggle
-            label={t('consent.record.idChecked')}
-            value={
-              setIdChecked.isPending
-                ? setIdChecked.variables
-                : record.isIdChecked
-            }
-            isDisabled={setIdChecked.isPending}
-            needsConnection
-            onChange={setIdChecked.mutate}
-          />
+        value={
+          setIdChecked.isPending ? setIdChecked.variables : record.isIdChecked
         }
+        isDisabled={setIdChecked.isPending}
+        needsConnection
+        onChange={setIdChecked.mutate}
       />
       {requestId ? (
         <ListRow
