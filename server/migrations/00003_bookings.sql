@@ -70,6 +70,7 @@ CREATE TABLE appointments (
         (artist_id WITH =, tstzrange(start_at, end_at) WITH &&) WHERE (status <> 'cancelled')
 );
 CREATE INDEX ON appointments (artist_id, start_at);
+CREATE INDEX ON appointments (artist_id, end_at) WHERE status = 'scheduled';
 CREATE INDEX ON appointments (request_id);
 CREATE INDEX ON appointments (request_id) WHERE is_no_show;
 

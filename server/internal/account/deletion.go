@@ -66,5 +66,6 @@ func (s *Service) EraseDeletedAccounts(ctx context.Context) error {
 }
 
 func (s *Service) matchUpcomingAppointments(db *gorm.DB) *gorm.DB {
-	return db.Where("appointments.status = ? AND appointments.end_at > ?", model.AppointmentScheduled, s.Clock.Now())
+	// The status is a literal so that a prepared statement can use the partial index.
+	return db.Where("appointments.status = 'scheduled' AND appointments.end_at > ?", s.Clock.Now())
 }
