@@ -1,4 +1,5 @@
 import { pressButton } from '../appActions';
+import { CLIENT_EMAIL } from '../Artist';
 import { followLink } from '../publicPageActions';
 import { changeStatus, createOfferUrl } from './bookingData';
 import type { Scenario } from './Scenario';
@@ -34,6 +35,17 @@ export const offerScenarios: Record<string, Scenario> = {
     await reportState('offer-cancelled', 'Appointment cancelled');
     await page.goto(singleSlotUrl);
     await reportState('offer-unavailable', 'These times have gone');
+  },
+
+  async 'pick from the delivered link'({ page, server, artist, reportState }) {
+    const request = await artist.submitRequest();
+    await createOfferUrl(artist, request.id, [FIRST_START]);
+    const deliveredUrl = await server.waitForLink(CLIENT_EMAIL, '/offers/');
+    await page.goto(deliveredUrl);
+    await pressButton(page, /^Book/);
+    await reportState('booking-after-pick', '€100 deposit due');
+    await page.goto(deliveredUrl);
+    await reportState('offer-reopened', 'View your booking');
   },
 
   async 'closed offers'({ page, server, artist, reportState }) {

@@ -13,6 +13,7 @@ func TestRedactPrivateLinks(t *testing.T) {
 	t.Parallel()
 	for name, testCase := range map[string]struct{ body, expected string }{
 		"end of sentence": {"See https://n.test/bookings/" + pageToken + ".", "See [private link]."},
+		"offer link":      {"Pick: https://n.test/offers/abc?next=/bookings/" + pageToken, "Pick: [private link]"},
 		"subpage":         {"<https://n.test/bookings/" + pageToken + "/consent>", "<[private link]>"},
 		"bare upper case": {"Code " + strings.ToUpper(pageToken), "Code [private link]"},
 		"wrapped":         {"> https://n.test/bookings/abcdefghij\r\n> klm234567nopqrst ok", "> [private link] ok"},
