@@ -2,7 +2,8 @@ openapi: 3.0.3
 info:
   title: Needlebook API
   version: 1.0.0
-  description: The API that the Needlebook app calls. An operation needs an access token unless it
+  description:
+    The API that the Needlebook app calls. An operation needs an access token unless it
     clears security, and a completed onboarding unless it sets x-allow-before-onboarding.
 servers:
   - url: /api/v1
@@ -28,7 +29,7 @@ paths:
   /auth/sign-up:
     post:
       operationId: signUp
-      tags: [ auth ]
+      tags: [auth]
       summary: Create an account and mail its verification code
       security: []
       requestBody:
@@ -46,7 +47,7 @@ paths:
   /auth/sign-in:
     post:
       operationId: signIn
-      tags: [ auth ]
+      tags: [auth]
       summary: Sign in with a password
       security: []
       requestBody:
@@ -64,7 +65,7 @@ paths:
   /auth/refresh:
     post:
       operationId: refreshTokens
-      tags: [ auth ]
+      tags: [auth]
       summary: Rotate the refresh token
       security: []
       requestBody:
@@ -82,7 +83,7 @@ paths:
   /auth/sign-out:
     post:
       operationId: signOut
-      tags: [ auth ]
+      tags: [auth]
       summary: Revoke the token family
       security: []
       requestBody:
@@ -97,7 +98,7 @@ paths:
   /auth/magic-link:
     post:
       operationId: requestMagicLink
-      tags: [ auth ]
+      tags: [auth]
       summary: Mail a sign-in link and code
       security: []
       requestBody:
@@ -112,7 +113,7 @@ paths:
   /auth/magic-link/verify:
     post:
       operationId: verifyMagicLink
-      tags: [ auth ]
+      tags: [auth]
       summary: Consume a sign-in link or code
       security: []
       requestBody:
@@ -130,7 +131,7 @@ paths:
   /account:
     get:
       operationId: getAccount
-      tags: [ account ]
+      tags: [account]
       summary: Read the signed-in account
       x-allow-before-onboarding: true
       responses:
@@ -143,7 +144,7 @@ paths:
   /account/email:
     put:
       operationId: correctEmail
-      tags: [ account ]
+      tags: [account]
       summary: Replace an unverified address
       x-allow-before-onboarding: true
       requestBody:
@@ -161,7 +162,7 @@ paths:
   /account/verification-codes:
     post:
       operationId: sendVerificationCode
-      tags: [ account ]
+      tags: [account]
       summary: Mail a new verification code
       x-allow-before-onboarding: true
       responses:
@@ -171,7 +172,7 @@ paths:
   /account/verification:
     post:
       operationId: verifyEmail
-      tags: [ account ]
+      tags: [account]
       summary: Verify the address with its code
       x-allow-before-onboarding: true
       requestBody:
@@ -189,7 +190,7 @@ paths:
   /account/password:
     put:
       operationId: setPassword
-      tags: [ account ]
+      tags: [account]
       summary: Set or change the password and revoke the other sessions
       x-allow-before-onboarding: true
       requestBody:
@@ -207,7 +208,7 @@ paths:
   /account/deletion-preview:
     get:
       operationId: getDeletionPreview
-      tags: [ account ]
+      tags: [account]
       summary: Count the booked clients who are not told of a deletion
       x-allow-before-onboarding: true
       responses:
@@ -220,7 +221,7 @@ paths:
   /account/deletion:
     post:
       operationId: requestAccountDeletion
-      tags: [ account ]
+      tags: [account]
       summary: Remove the page, stop sends and queue erasure
       x-allow-before-onboarding: true
       responses:
@@ -230,7 +231,7 @@ paths:
   /account/export-links:
     post:
       operationId: createExportLink
-      tags: [ account ]
+      tags: [account]
       summary: Sign a link to a ZIP of all data
       responses:
         '201':
@@ -242,7 +243,7 @@ paths:
   /studio-summary:
     get:
       operationId: getStudioSummary
-      tags: [ account ]
+      tags: [account]
       summary: Read the figures of the Studio screen
       responses:
         '200':
@@ -254,7 +255,7 @@ paths:
   /profile:
     post:
       operationId: createProfile
-      tags: [ profile ]
+      tags: [profile]
       summary: Complete onboarding
       x-allow-before-onboarding: true
       requestBody:
@@ -271,7 +272,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     get:
       operationId: getProfile
-      tags: [ profile ]
+      tags: [profile]
       summary: Read the profile
       responses:
         '200':
@@ -282,7 +283,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     patch:
       operationId: updateProfile
-      tags: [ profile ]
+      tags: [profile]
       summary: Change the given fields of the profile
       requestBody:
         required: true
@@ -299,7 +300,7 @@ paths:
   /intake:
     get:
       operationId: getIntake
-      tags: [ profile ]
+      tags: [profile]
       summary: Read whether new requests are accepted
       responses:
         '200':
@@ -310,7 +311,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     put:
       operationId: updateIntake
-      tags: [ profile ]
+      tags: [profile]
       summary: Open, close or schedule the intake
       requestBody:
         required: true
@@ -327,7 +328,7 @@ paths:
   /images:
     post:
       operationId: uploadImage
-      tags: [ profile ]
+      tags: [profile]
       summary: Upload an image to attach within 24 hours
       requestBody:
         required: true
@@ -344,7 +345,7 @@ paths:
   /form-versions/current:
     get:
       operationId: getCurrentFormVersion
-      tags: [ forms ]
+      tags: [forms]
       summary: Read the current booking form
       responses:
         '200':
@@ -356,7 +357,7 @@ paths:
   /form-versions:
     post:
       operationId: createFormVersion
-      tags: [ forms ]
+      tags: [forms]
       summary: Save the booking form as a new version
       requestBody:
         required: true
@@ -373,7 +374,7 @@ paths:
   /predefined-questions:
     get:
       operationId: listPredefinedQuestions
-      tags: [ forms ]
+      tags: [forms]
       summary: List the question library
       responses:
         '200':
@@ -385,7 +386,7 @@ paths:
   /availability:
     get:
       operationId: getAvailability
-      tags: [ availability ]
+      tags: [availability]
       summary: Read hours and slot settings
       responses:
         '200':
@@ -396,7 +397,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     put:
       operationId: updateAvailability
-      tags: [ availability ]
+      tags: [availability]
       summary: Replace hours and slot settings
       requestBody:
         required: true
@@ -413,7 +414,7 @@ paths:
   /slots:
     get:
       operationId: listSlots
-      tags: [ availability ]
+      tags: [availability]
       summary: List free slots, over the whole horizon when the range is omitted
       parameters:
         - name: durationMin
@@ -447,7 +448,7 @@ paths:
   /blocks:
     get:
       operationId: listBlocks
-      tags: [ availability ]
+      tags: [availability]
       summary: List the blocks that overlap a range
       parameters:
         - name: from
@@ -467,7 +468,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     post:
       operationId: createBlock
-      tags: [ availability ]
+      tags: [availability]
       summary: Block a period
       requestBody:
         required: true
@@ -484,7 +485,7 @@ paths:
   /blocks/{id}:
     put:
       operationId: updateBlock
-      tags: [ availability ]
+      tags: [availability]
       summary: Change a block
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -502,7 +503,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     delete:
       operationId: deleteBlock
-      tags: [ availability ]
+      tags: [availability]
       summary: Remove a block
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -513,7 +514,7 @@ paths:
   /clients:
     get:
       operationId: listClients
-      tags: [ clients ]
+      tags: [clients]
       summary: List clients by name
       parameters:
         - $ref: '#/components/parameters/Cursor'
@@ -530,7 +531,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     post:
       operationId: createClient
-      tags: [ clients ]
+      tags: [clients]
       summary: Add a client
       requestBody:
         required: true
@@ -547,7 +548,7 @@ paths:
   /clients/{id}:
     get:
       operationId: getClient
-      tags: [ clients ]
+      tags: [clients]
       summary: Read a client
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -560,7 +561,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     patch:
       operationId: updateClient
-      tags: [ clients ]
+      tags: [clients]
       summary: Change the given fields of a client
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -578,7 +579,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     delete:
       operationId: deleteClient
-      tags: [ clients ]
+      tags: [clients]
       summary: Erase a client with all requests and files
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -589,7 +590,7 @@ paths:
   /requests:
     get:
       operationId: listRequests
-      tags: [ requests ]
+      tags: [requests]
       summary: List requests
       parameters:
         - $ref: '#/components/parameters/Cursor'
@@ -644,7 +645,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     post:
       operationId: createManualBooking
-      tags: [ requests ]
+      tags: [requests]
       summary: Create a confirmed request with one appointment
       requestBody:
         required: true
@@ -661,7 +662,7 @@ paths:
   /request-counts:
     get:
       operationId: getRequestCounts
-      tags: [ requests ]
+      tags: [requests]
       summary: Count requests by status
       responses:
         '200':
@@ -673,7 +674,7 @@ paths:
   /requests/{id}:
     get:
       operationId: getRequest
-      tags: [ requests ]
+      tags: [requests]
       summary: Read a request
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -686,7 +687,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     patch:
       operationId: updateRequest
-      tags: [ requests ]
+      tags: [requests]
       summary: Change the given fields of a request
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -705,7 +706,7 @@ paths:
   /requests/{id}/status-changes:
     post:
       operationId: changeRequestStatus
-      tags: [ requests ]
+      tags: [requests]
       summary: Move a request to another status
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -724,7 +725,7 @@ paths:
   /requests/{id}/slot-offers:
     post:
       operationId: createSlotOffer
-      tags: [ requests ]
+      tags: [requests]
       summary: Offer slots, replacing the open offer
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -743,7 +744,7 @@ paths:
   /slot-offers/{id}:
     delete:
       operationId: withdrawSlotOffer
-      tags: [ requests ]
+      tags: [requests]
       summary: Withdraw an open offer
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -754,7 +755,7 @@ paths:
   /status-message-templates:
     get:
       operationId: getStatusMessageTemplates
-      tags: [ requests ]
+      tags: [requests]
       summary: Read the default decline and cancellation texts
       parameters:
         - name: requestId
@@ -771,7 +772,7 @@ paths:
   /triage-decisions:
     post:
       operationId: applyTriageDecisions
-      tags: [ requests ]
+      tags: [requests]
       summary: Apply many decisions, each on its own
       requestBody:
         required: true
@@ -788,7 +789,7 @@ paths:
   /appointments:
     get:
       operationId: listAppointments
-      tags: [ appointments ]
+      tags: [appointments]
       summary: List the appointments that overlap a range, without cancellations other than no-shows
       parameters:
         - name: from
@@ -809,7 +810,7 @@ paths:
   /requests/{id}/appointments:
     post:
       operationId: createAppointment
-      tags: [ appointments ]
+      tags: [appointments]
       summary: Add an appointment to a confirmed request
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -828,7 +829,7 @@ paths:
   /appointments/{id}:
     patch:
       operationId: rescheduleAppointment
-      tags: [ appointments ]
+      tags: [appointments]
       summary: Move an appointment
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -847,7 +848,7 @@ paths:
   /appointments/{id}/status-changes:
     post:
       operationId: changeAppointmentStatus
-      tags: [ appointments ]
+      tags: [appointments]
       summary: Complete or cancel one appointment
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -866,7 +867,7 @@ paths:
   /calendar-feed:
     get:
       operationId: getCalendarFeed
-      tags: [ appointments ]
+      tags: [appointments]
       summary: Read the iCalendar feed address
       responses:
         '200':
@@ -877,7 +878,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     post:
       operationId: createCalendarFeed
-      tags: [ appointments ]
+      tags: [appointments]
       summary: Create a feed address, revoking the previous one
       responses:
         '201':
@@ -888,7 +889,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     delete:
       operationId: deleteCalendarFeed
-      tags: [ appointments ]
+      tags: [appointments]
       summary: Revoke the feed address
       responses:
         '204':
@@ -897,7 +898,7 @@ paths:
   /requests/{id}/pricing:
     put:
       operationId: updatePricing
-      tags: [ payments ]
+      tags: [payments]
       summary: Set price and deposit
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -916,7 +917,7 @@ paths:
   /requests/{id}/payments:
     post:
       operationId: recordPayment
-      tags: [ payments ]
+      tags: [payments]
       summary: Add a ledger entry
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -935,7 +936,7 @@ paths:
   /payments/{id}:
     delete:
       operationId: deletePayment
-      tags: [ payments ]
+      tags: [payments]
       summary: Remove a mistaken ledger entry
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -946,7 +947,7 @@ paths:
   /requests/{id}/deposit-reminders:
     post:
       operationId: sendDepositReminder
-      tags: [ payments ]
+      tags: [payments]
       summary: Remind the client of the deposit
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -962,7 +963,7 @@ paths:
   /deposits:
     get:
       operationId: listDeposits
-      tags: [ payments ]
+      tags: [payments]
       summary: List due and overdue deposits, earliest first
       parameters:
         - $ref: '#/components/parameters/Cursor'
@@ -977,7 +978,7 @@ paths:
   /payments:
     get:
       operationId: listPayments
-      tags: [ payments ]
+      tags: [payments]
       summary: List the ledger of a month, newest first
       parameters:
         - $ref: '#/components/parameters/Cursor'
@@ -997,7 +998,7 @@ paths:
   /payment-totals:
     get:
       operationId: listPaymentTotals
-      tags: [ payments ]
+      tags: [payments]
       summary: Total a month by currency, that of the profile first
       parameters:
         - name: month
@@ -1015,7 +1016,7 @@ paths:
   /chats:
     get:
       operationId: listChats
-      tags: [ chat ]
+      tags: [chat]
       summary: List threads by latest message
       parameters:
         - $ref: '#/components/parameters/Cursor'
@@ -1033,7 +1034,7 @@ paths:
   /requests/{id}/messages:
     get:
       operationId: listMessages
-      tags: [ chat ]
+      tags: [chat]
       summary: List a thread, newest first
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -1048,7 +1049,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     post:
       operationId: sendMessage
-      tags: [ chat ]
+      tags: [chat]
       summary: Queue a message to the client
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -1067,7 +1068,7 @@ paths:
   /requests/{id}/read-receipts:
     post:
       operationId: markChatRead
-      tags: [ chat ]
+      tags: [chat]
       summary: Mark a thread and its reply notifications as read
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -1078,7 +1079,7 @@ paths:
   /messages/{id}/retry:
     post:
       operationId: retryMessage
-      tags: [ chat ]
+      tags: [chat]
       summary: Queue a failed message again
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -1092,7 +1093,7 @@ paths:
   /reply-templates:
     get:
       operationId: listReplyTemplates
-      tags: [ chat ]
+      tags: [chat]
       summary: List reply templates
       parameters:
         - name: requestId
@@ -1107,7 +1108,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     post:
       operationId: createReplyTemplate
-      tags: [ chat ]
+      tags: [chat]
       summary: Add a reply template
       requestBody:
         required: true
@@ -1124,7 +1125,7 @@ paths:
   /reply-templates/{id}:
     put:
       operationId: updateReplyTemplate
-      tags: [ chat ]
+      tags: [chat]
       summary: Change a reply template
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -1142,7 +1143,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     delete:
       operationId: deleteReplyTemplate
-      tags: [ chat ]
+      tags: [chat]
       summary: Remove a reply template
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -1153,7 +1154,7 @@ paths:
   /automations:
     get:
       operationId: listAutomations
-      tags: [ automations ]
+      tags: [automations]
       summary: List the four automations
       responses:
         '200':
@@ -1165,7 +1166,7 @@ paths:
   /automations/{kind}:
     put:
       operationId: updateAutomation
-      tags: [ automations ]
+      tags: [automations]
       summary: Change an automation
       parameters:
         - name: kind
@@ -1187,7 +1188,7 @@ paths:
   /template-previews:
     post:
       operationId: previewTemplate
-      tags: [ automations ]
+      tags: [automations]
       summary: Fill a template with sample values
       requestBody:
         required: true
@@ -1204,7 +1205,7 @@ paths:
   /appointments/{id}/scheduled-sends:
     get:
       operationId: listScheduledSends
-      tags: [ automations ]
+      tags: [automations]
       summary: List the scheduled sends of an appointment
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -1218,7 +1219,7 @@ paths:
   /notifications:
     get:
       operationId: listNotifications
-      tags: [ notifications ]
+      tags: [notifications]
       summary: List the feed, newest first
       parameters:
         - $ref: '#/components/parameters/Cursor'
@@ -1233,7 +1234,7 @@ paths:
   /notifications/read-receipts:
     post:
       operationId: markNotificationsRead
-      tags: [ notifications ]
+      tags: [notifications]
       summary: Mark notifications as read
       requestBody:
         required: true
@@ -1247,7 +1248,7 @@ paths:
   /notification-preferences:
     get:
       operationId: getNotificationPreferences
-      tags: [ notifications ]
+      tags: [notifications]
       summary: Read notification preferences
       responses:
         '200':
@@ -1258,7 +1259,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     put:
       operationId: updateNotificationPreferences
-      tags: [ notifications ]
+      tags: [notifications]
       summary: Replace notification preferences
       requestBody:
         required: true
@@ -1275,7 +1276,7 @@ paths:
   /push-installations/{token}:
     put:
       operationId: registerPushInstallation
-      tags: [ notifications ]
+      tags: [notifications]
       summary: Register an installation of the app
       parameters:
         - name: token
@@ -1289,7 +1290,7 @@ paths:
   /push-installations/{token}/claims:
     post:
       operationId: claimPushNotifications
-      tags: [ notifications ]
+      tags: [notifications]
       summary: Take the unread notifications that this installation has not displayed
       parameters:
         - name: token
@@ -1306,7 +1307,7 @@ paths:
   /portfolio-items:
     get:
       operationId: listPortfolioItems
-      tags: [ portfolio ]
+      tags: [portfolio]
       summary: List the portfolio in display order
       responses:
         '200':
@@ -1317,7 +1318,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     post:
       operationId: createPortfolioItem
-      tags: [ portfolio ]
+      tags: [portfolio]
       summary: Add an image at the start of the portfolio
       requestBody:
         required: true
@@ -1334,7 +1335,7 @@ paths:
   /portfolio-items/{id}:
     patch:
       operationId: updatePortfolioItem
-      tags: [ portfolio ]
+      tags: [portfolio]
       summary: Change a portfolio item
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -1352,7 +1353,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     delete:
       operationId: deletePortfolioItem
-      tags: [ portfolio ]
+      tags: [portfolio]
       summary: Remove a portfolio item
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -1363,7 +1364,7 @@ paths:
   /portfolio-order:
     put:
       operationId: reorderPortfolio
-      tags: [ portfolio ]
+      tags: [portfolio]
       summary: Set the display order
       requestBody:
         required: true
@@ -1380,7 +1381,7 @@ paths:
   /flash-designs:
     get:
       operationId: listFlashDesigns
-      tags: [ portfolio ]
+      tags: [portfolio]
       summary: List flash designs
       responses:
         '200':
@@ -1391,7 +1392,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     post:
       operationId: createFlashDesign
-      tags: [ portfolio ]
+      tags: [portfolio]
       summary: Add a flash design
       requestBody:
         required: true
@@ -1408,7 +1409,7 @@ paths:
   /flash-designs/{id}:
     put:
       operationId: updateFlashDesign
-      tags: [ portfolio ]
+      tags: [portfolio]
       summary: Change a flash design
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -1426,7 +1427,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     delete:
       operationId: deleteFlashDesign
-      tags: [ portfolio ]
+      tags: [portfolio]
       summary: Remove a flash design from the page. Its requests keep it.
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -1437,7 +1438,7 @@ paths:
   /requests/{id}/healed-photos:
     get:
       operationId: listHealedPhotos
-      tags: [ portfolio ]
+      tags: [portfolio]
       summary: List the healed photos of a request
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -1451,7 +1452,7 @@ paths:
   /healed-photos/{id}/portfolio-item:
     post:
       operationId: publishHealedPhoto
-      tags: [ portfolio ]
+      tags: [portfolio]
       summary: Add a permitted healed photo to the portfolio
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -1465,7 +1466,7 @@ paths:
   /consent-form:
     get:
       operationId: getConsentForm
-      tags: [ consent ]
+      tags: [consent]
       summary: Read the consent form
       responses:
         '200':
@@ -1476,7 +1477,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     put:
       operationId: updateConsentForm
-      tags: [ consent ]
+      tags: [consent]
       summary: Save the consent form, as a new version if its content changed
       requestBody:
         required: true
@@ -1493,7 +1494,7 @@ paths:
   /consent-records:
     get:
       operationId: listConsentRecords
-      tags: [ consent ]
+      tags: [consent]
       summary: List signed records, newest first
       parameters:
         - $ref: '#/components/parameters/Cursor'
@@ -1508,7 +1509,7 @@ paths:
   /consent-records/{id}:
     get:
       operationId: getConsentRecord
-      tags: [ consent ]
+      tags: [consent]
       summary: Read a signed record
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -1521,7 +1522,7 @@ paths:
         default: { $ref: '#/components/responses/ProblemResponse' }
     patch:
       operationId: updateConsentRecord
-      tags: [ consent ]
+      tags: [consent]
       summary: Record the ID check
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -1540,7 +1541,7 @@ paths:
   /consent-records/{id}/print-links:
     post:
       operationId: createConsentPrintLink
-      tags: [ consent ]
+      tags: [consent]
       summary: Sign a link to the printable record
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -1554,7 +1555,7 @@ paths:
   /imports:
     post:
       operationId: uploadImport
-      tags: [ imports ]
+      tags: [imports]
       summary: Upload a CSV or XLSX file
       requestBody:
         required: true
@@ -1571,7 +1572,7 @@ paths:
   /imports/{id}/preview:
     post:
       operationId: previewImport
-      tags: [ imports ]
+      tags: [imports]
       summary: Report what an import would add
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -1590,7 +1591,7 @@ paths:
   /imports/{id}/commit:
     post:
       operationId: commitImport
-      tags: [ imports ]
+      tags: [imports]
       summary: Import the valid rows
       parameters:
         - $ref: '#/components/parameters/ResourceId'
@@ -1638,7 +1639,7 @@ components:
     Problem:
       type: object
       description: RFC 9457 problem details.
-      required: [ type, title, status, code, detail ]
+      required: [type, title, status, code, detail]
       properties:
         type: { type: string }
         title: { type: string }
@@ -1652,7 +1653,7 @@ components:
           items: { $ref: '#/components/schemas/FieldError' }
     FieldError:
       type: object
-      required: [ field, message ]
+      required: [field, message]
       properties:
         field:
           type: string
@@ -1660,38 +1661,38 @@ components:
         message: { type: string }
     SignedLink:
       type: object
-      required: [ url, expiresAt ]
+      required: [url, expiresAt]
       properties:
         url: { type: string }
         expiresAt: { type: string, format: date-time }
     FileUpload:
       type: object
-      required: [ file ]
+      required: [file]
       properties:
         file: { type: string, format: binary }
     Channel:
       type: string
-      enum: [ whatsapp, email ]
+      enum: [whatsapp, email]
     Credentials:
       type: object
-      required: [ email, password ]
+      required: [email, password]
       properties:
         email: { type: string, maxLength: 320 }
         password: { type: string, minLength: 1, maxLength: 200 }
     TokenPair:
       type: object
-      required: [ accessToken, refreshToken ]
+      required: [accessToken, refreshToken]
       properties:
         accessToken: { type: string }
         refreshToken: { type: string }
     RefreshInput:
       type: object
-      required: [ refreshToken ]
+      required: [refreshToken]
       properties:
         refreshToken: { type: string, minLength: 1, maxLength: 2000 }
     EmailInput:
       type: object
-      required: [ email ]
+      required: [email]
       properties:
         email: { type: string, maxLength: 320 }
     MagicLinkProof:
@@ -1703,7 +1704,7 @@ components:
         code: { type: string, minLength: 1, maxLength: 20 }
     MagicLinkSession:
       type: object
-      required: [ accessToken, refreshToken, wasPasswordRevoked ]
+      required: [accessToken, refreshToken, wasPasswordRevoked]
       properties:
         accessToken: { type: string }
         refreshToken: { type: string }
@@ -1728,18 +1729,18 @@ components:
         isOnboarded: { type: boolean }
     VerificationInput:
       type: object
-      required: [ code ]
+      required: [code]
       properties:
         code: { type: string, minLength: 1, maxLength: 20 }
     PasswordInput:
       type: object
-      required: [ newPassword ]
+      required: [newPassword]
       properties:
         currentPassword: { type: string, maxLength: 200 }
         newPassword: { type: string, minLength: 1, maxLength: 200 }
     DeletionPreview:
       type: object
-      required: [ bookedClientCount ]
+      required: [bookedClientCount]
       properties:
         bookedClientCount: { type: integer }
     StudioSummary:
@@ -1771,16 +1772,16 @@ components:
         replyTemplateCount: { type: integer }
     ClockFormat:
       type: string
-      enum: [ h12, h24 ]
+      enum: [h12, h24]
     Faq:
       type: object
-      required: [ question, answer ]
+      required: [question, answer]
       properties:
         question: { type: string, minLength: 1, maxLength: 200 }
         answer: { type: string, minLength: 1, maxLength: 2000 }
     OnboardingInput:
       type: object
-      required: [ displayName, handle, timezone ]
+      required: [displayName, handle, timezone]
       properties:
         displayName: { type: string, minLength: 1, maxLength: 80 }
         handle: { type: string, minLength: 3, maxLength: 30 }
@@ -1862,18 +1863,18 @@ components:
         depositDueHours: { type: integer, minimum: 1, maximum: 720 }
     IntakeMode:
       type: string
-      enum: [ open, closed, scheduled ]
+      enum: [open, closed, scheduled]
     IntakeInput:
       type: object
       description: The dates apply to the scheduled mode, which needs at least one.
-      required: [ mode ]
+      required: [mode]
       properties:
         mode: { $ref: '#/components/schemas/IntakeMode' }
         intakeOpensAt: { type: string, format: date-time }
         intakeClosesAt: { type: string, format: date-time }
     Intake:
       type: object
-      required: [ mode, isIntakeOpen, waitlistCount ]
+      required: [mode, isIntakeOpen, waitlistCount]
       properties:
         mode: { $ref: '#/components/schemas/IntakeMode' }
         isIntakeOpen: { type: boolean }
@@ -1883,14 +1884,14 @@ components:
     UploadedImage:
       type: object
       description: Private image URLs are signed and expire. The URL without its query is a stable cache key.
-      required: [ id, imageUrl, thumbnailUrl ]
+      required: [id, imageUrl, thumbnailUrl]
       properties:
         id: { type: string, format: uuid }
         imageUrl: { type: string }
         thumbnailUrl: { type: string }
     QuestionKind:
       type: string
-      enum: [ predefined, custom ]
+      enum: [predefined, custom]
     QuestionType:
       type: string
       enum:
@@ -1916,7 +1917,7 @@ components:
         - preferredDates
     QuestionInput:
       type: object
-      required: [ kind, label, type, required ]
+      required: [kind, label, type, required]
       properties:
         kind: { $ref: '#/components/schemas/QuestionKind' }
         presetKey: { $ref: '#/components/schemas/PresetKey' }
@@ -1929,7 +1930,7 @@ components:
           maxItems: 50
     Question:
       type: object
-      required: [ id, kind, label, type, required, options, position ]
+      required: [id, kind, label, type, required, options, position]
       properties:
         id: { type: string, format: uuid }
         kind: { $ref: '#/components/schemas/QuestionKind' }
@@ -1943,7 +1944,7 @@ components:
         position: { type: integer }
     FormVersionInput:
       type: object
-      required: [ questions ]
+      required: [questions]
       properties:
         questions:
           type: array
@@ -1951,7 +1952,7 @@ components:
           maxItems: 50
     FormVersion:
       type: object
-      required: [ id, version, questions, createdAt ]
+      required: [id, version, questions, createdAt]
       properties:
         id: { type: string, format: uuid }
         version: { type: integer }
@@ -1961,7 +1962,7 @@ components:
         createdAt: { type: string, format: date-time }
     PredefinedQuestionList:
       type: object
-      required: [ items ]
+      required: [items]
       properties:
         items:
           type: array
@@ -1993,7 +1994,7 @@ components:
           items: { type: string }
     AvailabilityRule:
       type: object
-      required: [ weekday, startMin, endMin ]
+      required: [weekday, startMin, endMin]
       properties:
         weekday:
           type: integer
@@ -2005,7 +2006,7 @@ components:
     DateOverride:
       type: object
       description: Hours that replace the weekly rule on one date.
-      required: [ date, startMin, endMin ]
+      required: [date, startMin, endMin]
       properties:
         date: { type: string, format: date }
         startMin: { type: integer, minimum: 0, maximum: 1439 }
@@ -2013,7 +2014,7 @@ components:
     AvailabilityInput:
       type: object
       description: An omitted optional field keeps its stored value.
-      required: [ rules, granularityMin, minNoticeDays, horizonDays ]
+      required: [rules, granularityMin, minNoticeDays, horizonDays]
       properties:
         rules:
           type: array
@@ -2049,24 +2050,24 @@ components:
           items: { $ref: '#/components/schemas/DateOverride' }
     Granularity:
       type: integer
-      enum: [ 30, 60, 120 ]
+      enum: [30, 60, 120]
     Slot:
       type: object
-      required: [ startAt, endAt, isInOpenOffer ]
+      required: [startAt, endAt, isInOpenOffer]
       properties:
         startAt: { type: string, format: date-time }
         endAt: { type: string, format: date-time }
         isInOpenOffer: { type: boolean }
     SlotList:
       type: object
-      required: [ items ]
+      required: [items]
       properties:
         items:
           type: array
           items: { $ref: '#/components/schemas/Slot' }
     BlockInput:
       type: object
-      required: [ startAt, endAt ]
+      required: [startAt, endAt]
       properties:
         id:
           type: string
@@ -2077,7 +2078,7 @@ components:
         note: { type: string, maxLength: 200 }
     Block:
       type: object
-      required: [ id, startAt, endAt, note, overlappingAppointmentCount ]
+      required: [id, startAt, endAt, note, overlappingAppointmentCount]
       properties:
         id: { type: string, format: uuid }
         startAt: { type: string, format: date-time }
@@ -2086,14 +2087,14 @@ components:
         overlappingAppointmentCount: { type: integer }
     BlockList:
       type: object
-      required: [ items ]
+      required: [items]
       properties:
         items:
           type: array
           items: { $ref: '#/components/schemas/Block' }
     ClientInput:
       type: object
-      required: [ name ]
+      required: [name]
       properties:
         id:
           type: string
@@ -2139,7 +2140,7 @@ components:
         hasAllergies: { type: boolean }
     ClientPage:
       type: object
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items:
           type: array
@@ -2212,7 +2213,7 @@ components:
         - shortlisted
     AppointmentKind:
       type: string
-      enum: [ tattoo, consultation, touchUp ]
+      enum: [tattoo, consultation, touchUp]
     RequestSummary:
       type: object
       required:
@@ -2247,7 +2248,7 @@ components:
         updatedAt: { type: string, format: date-time }
     RequestPage:
       type: object
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items:
           type: array
@@ -2275,7 +2276,7 @@ components:
         unreadChatCount: { type: integer }
     StatusChange:
       type: object
-      required: [ id, from, to, at ]
+      required: [id, from, to, at]
       properties:
         id: { type: string, format: uuid }
         from: { $ref: '#/components/schemas/RequestStatus' }
@@ -2283,7 +2284,7 @@ components:
         at: { type: string, format: date-time }
     RequestSource:
       type: string
-      enum: [ form, artist, import ]
+      enum: [form, artist, import]
     BookingRequest:
       type: object
       required:
@@ -2369,7 +2370,7 @@ components:
           description: Defaults to depositDueHours after confirmation.
     StatusChangeInput:
       type: object
-      required: [ to ]
+      required: [to]
       properties:
         id:
           type: string
@@ -2397,7 +2398,7 @@ components:
     ManualBookingInput:
       type: object
       description: Takes either clientId or client.
-      required: [ startAt, durationMin, notifyClient ]
+      required: [startAt, durationMin, notifyClient]
       properties:
         id:
           type: string
@@ -2417,23 +2418,23 @@ components:
           description: Whether the client gets the confirmation and the automated messages.
     StatusMessageTemplates:
       type: object
-      required: [ decline, cancellation, appointmentCancellation ]
+      required: [decline, cancellation, appointmentCancellation]
       properties:
         decline: { type: string }
         cancellation: { type: string }
         appointmentCancellation: { type: string }
     TriageDecisionKind:
       type: string
-      enum: [ shortlist, consultation, decline ]
+      enum: [shortlist, consultation, decline]
     TriageDecision:
       type: object
-      required: [ requestId, decision ]
+      required: [requestId, decision]
       properties:
         requestId: { type: string, format: uuid }
         decision: { $ref: '#/components/schemas/TriageDecisionKind' }
     TriageInput:
       type: object
-      required: [ decisions ]
+      required: [decisions]
       properties:
         decisions:
           type: array
@@ -2464,17 +2465,17 @@ components:
           description: Why the decision was refused or the client was not notified.
     TriageResultList:
       type: object
-      required: [ items ]
+      required: [items]
       properties:
         items:
           type: array
           items: { $ref: '#/components/schemas/TriageResult' }
     SlotOfferState:
       type: string
-      enum: [ open, picked, expired, withdrawn ]
+      enum: [open, picked, expired, withdrawn]
     SlotOfferInput:
       type: object
-      required: [ starts, durationMin ]
+      required: [starts, durationMin]
       properties:
         id:
           type: string
@@ -2518,13 +2519,13 @@ components:
         chosenStart: { type: string, format: date-time }
     AppointmentStatus:
       type: string
-      enum: [ scheduled, completed, cancelled ]
+      enum: [scheduled, completed, cancelled]
     AppointmentAction:
       type: string
-      enum: [ reschedule, offerSlot, complete, cancel, markNoShow ]
+      enum: [reschedule, offerSlot, complete, cancel, markNoShow]
     ConsentState:
       type: string
-      enum: [ notRequired, unsigned, signed, underage ]
+      enum: [notRequired, unsigned, signed, underage]
     Appointment:
       type: object
       required:
@@ -2569,14 +2570,14 @@ components:
           items: { $ref: '#/components/schemas/AppointmentAction' }
     AppointmentList:
       type: object
-      required: [ items ]
+      required: [items]
       properties:
         items:
           type: array
           items: { $ref: '#/components/schemas/Appointment' }
     AppointmentInput:
       type: object
-      required: [ startAt, durationMin, kind ]
+      required: [startAt, durationMin, kind]
       properties:
         id:
           type: string
@@ -2588,14 +2589,14 @@ components:
         notifyClient: { type: boolean, description: Defaults to true. }
     RescheduleInput:
       type: object
-      required: [ startAt, endAt ]
+      required: [startAt, endAt]
       properties:
         startAt: { type: string, format: date-time }
         endAt: { type: string, format: date-time }
         notifyClient: { type: boolean, description: Defaults to true. }
     AppointmentStatusInput:
       type: object
-      required: [ to ]
+      required: [to]
       properties:
         to: { $ref: '#/components/schemas/AppointmentStatus' }
         isNoShow:
@@ -2622,10 +2623,10 @@ components:
       description: A deposit is pending until its request is confirmed.
     PaymentKind:
       type: string
-      enum: [ payment, refund, forfeit ]
+      enum: [payment, refund, forfeit]
     PaymentInput:
       type: object
-      required: [ kind, amountMinor ]
+      required: [kind, amountMinor]
       properties:
         id:
           type: string
@@ -2640,7 +2641,7 @@ components:
         note: { type: string, maxLength: 200 }
     Payment:
       type: object
-      required: [ id, kind, amountMinor, currency, note, recordedAt ]
+      required: [id, kind, amountMinor, currency, note, recordedAt]
       properties:
         id: { type: string, format: uuid }
         requestId: { type: string, format: uuid }
@@ -2654,7 +2655,7 @@ components:
         recordedAt: { type: string, format: date-time }
     PaymentPage:
       type: object
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items:
           type: array
@@ -2714,7 +2715,7 @@ components:
         canRemind: { type: boolean }
     DepositPage:
       type: object
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items:
           type: array
@@ -2741,7 +2742,7 @@ components:
         overdueMinor: { type: integer, format: int64 }
     PaymentTotalList:
       type: object
-      required: [ items ]
+      required: [items]
       properties:
         items:
           type: array
@@ -2755,13 +2756,13 @@ components:
           description: Client-generated. Repeating it returns the first result.
     MessageDirection:
       type: string
-      enum: [ out, in ]
+      enum: [out, in]
     MessageState:
       type: string
-      enum: [ queued, sent, delivered, failed, received ]
+      enum: [queued, sent, delivered, failed, received]
     MessageKind:
       type: string
-      enum: [ chat, offer, receipt, status, automation, unsupported ]
+      enum: [chat, offer, receipt, status, automation, unsupported]
     MessageInput:
       type: object
       properties:
@@ -2807,7 +2808,7 @@ components:
         createdAt: { type: string, format: date-time }
     MessagePage:
       type: object
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items:
           type: array
@@ -2831,7 +2832,7 @@ components:
         lastMessage: { $ref: '#/components/schemas/MessagePreview' }
     ChatPage:
       type: object
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items:
           type: array
@@ -2839,7 +2840,7 @@ components:
         nextCursor: { type: string, nullable: true }
     MessagePreview:
       type: object
-      required: [ body, direction, kind, state, hasImage, createdAt ]
+      required: [body, direction, kind, state, hasImage, createdAt]
       properties:
         body: { type: string }
         direction: { $ref: '#/components/schemas/MessageDirection' }
@@ -2849,7 +2850,7 @@ components:
         createdAt: { type: string, format: date-time }
     ReplyTemplateInput:
       type: object
-      required: [ title, template ]
+      required: [title, template]
       properties:
         id:
           type: string
@@ -2859,7 +2860,7 @@ components:
         template: { type: string, minLength: 1, maxLength: 4000 }
     ReplyTemplate:
       type: object
-      required: [ id, title, template, text ]
+      required: [id, title, template, text]
       properties:
         id: { type: string, format: uuid }
         title: { type: string }
@@ -2869,17 +2870,17 @@ components:
           description: The template filled for requestId, or with sample values.
     ReplyTemplateList:
       type: object
-      required: [ items ]
+      required: [items]
       properties:
         items:
           type: array
           items: { $ref: '#/components/schemas/ReplyTemplate' }
     AutomationKind:
       type: string
-      enum: [ week, day, aftercare, followup ]
+      enum: [week, day, aftercare, followup]
     ScheduledSendState:
       type: string
-      enum: [ pending, sent, skipped, failed ]
+      enum: [pending, sent, skipped, failed]
     SkipReason:
       type: string
       enum:
@@ -2895,18 +2896,18 @@ components:
         - consultation
     TemplateSegment:
       type: object
-      required: [ text, isPlaceholder ]
+      required: [text, isPlaceholder]
       properties:
         text: { type: string }
         isPlaceholder: { type: boolean }
     TemplateInput:
       type: object
-      required: [ template ]
+      required: [template]
       properties:
         template: { type: string, maxLength: 4000 }
     TemplatePreview:
       type: object
-      required: [ segments, unknownPlaceholders ]
+      required: [segments, unknownPlaceholders]
       properties:
         segments:
           type: array
@@ -2916,13 +2917,13 @@ components:
           items: { type: string }
     AutomationInput:
       type: object
-      required: [ enabled, template ]
+      required: [enabled, template]
       properties:
         enabled: { type: boolean }
         template: { type: string, minLength: 1, maxLength: 4000 }
     Automation:
       type: object
-      required: [ kind, enabled, template, defaultTemplate, preview ]
+      required: [kind, enabled, template, defaultTemplate, preview]
       properties:
         kind: { $ref: '#/components/schemas/AutomationKind' }
         enabled: { type: boolean }
@@ -2933,14 +2934,14 @@ components:
           items: { $ref: '#/components/schemas/TemplateSegment' }
     AutomationList:
       type: object
-      required: [ items ]
+      required: [items]
       properties:
         items:
           type: array
           items: { $ref: '#/components/schemas/Automation' }
     ScheduledSend:
       type: object
-      required: [ id, appointmentId, kind, dueAt, state, attempts ]
+      required: [id, appointmentId, kind, dueAt, state, attempts]
       properties:
         id: { type: string, format: uuid }
         appointmentId: { type: string, format: uuid }
@@ -2951,7 +2952,7 @@ components:
         skipReason: { $ref: '#/components/schemas/SkipReason' }
     ScheduledSendList:
       type: object
-      required: [ items ]
+      required: [items]
       properties:
         items:
           type: array
@@ -2971,7 +2972,7 @@ components:
         - clientErased
     Notification:
       type: object
-      required: [ id, kind, title, body, count, isRead, createdAt ]
+      required: [id, kind, title, body, count, isRead, createdAt]
       properties:
         id: { type: string, format: uuid }
         kind: { $ref: '#/components/schemas/NotificationKind' }
@@ -2986,7 +2987,7 @@ components:
         createdAt: { type: string, format: date-time }
     NotificationPage:
       type: object
-      required: [ items, nextCursor, unreadCount ]
+      required: [items, nextCursor, unreadCount]
       properties:
         items:
           type: array
@@ -2995,7 +2996,7 @@ components:
         unreadCount: { type: integer }
     NotificationList:
       type: object
-      required: [ items ]
+      required: [items]
       properties:
         items:
           type: array
@@ -3029,7 +3030,7 @@ components:
           description: Lead time of the local appointment reminder. 0 turns it off.
     PortfolioItemInput:
       type: object
-      required: [ imageId ]
+      required: [imageId]
       properties:
         id:
           type: string
@@ -3065,14 +3066,14 @@ components:
         isHealed: { type: boolean }
     PortfolioItemList:
       type: object
-      required: [ items ]
+      required: [items]
       properties:
         items:
           type: array
           items: { $ref: '#/components/schemas/PortfolioItem' }
     PortfolioOrder:
       type: object
-      required: [ ids ]
+      required: [ids]
       properties:
         ids:
           type: array
@@ -3080,7 +3081,7 @@ components:
           maxItems: 200
     FlashDesignInput:
       type: object
-      required: [ title, sizeCm, priceMinor, durationMin, isRepeatable ]
+      required: [title, sizeCm, priceMinor, durationMin, isRepeatable]
       properties:
         id:
           type: string
@@ -3129,7 +3130,7 @@ components:
         isTaken: { type: boolean }
     FlashDesignList:
       type: object
-      required: [ items ]
+      required: [items]
       properties:
         items:
           type: array
@@ -3154,14 +3155,14 @@ components:
         createdAt: { type: string, format: date-time }
     HealedPhotoList:
       type: object
-      required: [ items ]
+      required: [items]
       properties:
         items:
           type: array
           items: { $ref: '#/components/schemas/HealedPhoto' }
     ConsentFormInput:
       type: object
-      required: [ isEnabled, text, questions ]
+      required: [isEnabled, text, questions]
       properties:
         isEnabled: { type: boolean }
         text: { type: string, minLength: 1, maxLength: 20000 }
@@ -3171,7 +3172,7 @@ components:
           maxItems: 50
     ConsentForm:
       type: object
-      required: [ isEnabled, version, text, questions ]
+      required: [isEnabled, version, text, questions]
       properties:
         isEnabled: { type: boolean }
         version:
@@ -3183,7 +3184,7 @@ components:
           items: { $ref: '#/components/schemas/QuestionInput' }
     ConsentRecordSummary:
       type: object
-      required: [ id, signerName, signedAt, isUnderage, isIdChecked ]
+      required: [id, signerName, signedAt, isUnderage, isIdChecked]
       properties:
         id: { type: string, format: uuid }
         requestId: { type: string, format: uuid }
@@ -3197,7 +3198,7 @@ components:
           description: Set after the client asked for deletion.
     ConsentRecordPage:
       type: object
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items:
           type: array
@@ -3238,7 +3239,7 @@ components:
           description: SVG path data in a 600 x 200 box. Empty when the typed name is the signature.
     ConsentRecordPatch:
       type: object
-      required: [ isIdChecked ]
+      required: [isIdChecked]
       properties:
         isIdChecked: { type: boolean }
     ImportField:
@@ -3265,10 +3266,10 @@ components:
       description: A date, startTime or endTime cell may hold both a date and a time.
     DateOrder:
       type: string
-      enum: [ dayFirst, monthFirst ]
+      enum: [dayFirst, monthFirst]
     ImportColumn:
       type: object
-      required: [ header, samples, suggestedField ]
+      required: [header, samples, suggestedField]
       properties:
         header: { type: string }
         samples:
@@ -3277,7 +3278,7 @@ components:
         suggestedField: { $ref: '#/components/schemas/ImportField' }
     ImportFile:
       type: object
-      required: [ id, rowCount, columns ]
+      required: [id, rowCount, columns]
       properties:
         id: { type: string, format: uuid }
         rowCount: { type: integer }
@@ -3286,7 +3287,7 @@ components:
           items: { $ref: '#/components/schemas/ImportColumn' }
     ImportOptions:
       type: object
-      required: [ fields ]
+      required: [fields]
       properties:
         fields:
           type: array
@@ -3303,7 +3304,7 @@ components:
         sendReminders: { type: boolean }
     ImportRow:
       type: object
-      required: [ rowNumber, name ]
+      required: [rowNumber, name]
       properties:
         rowNumber: { type: integer }
         name: { type: string }
@@ -3315,7 +3316,7 @@ components:
         depositMinor: { type: integer, format: int64 }
     ImportRowError:
       type: object
-      required: [ rowNumber, message ]
+      required: [rowNumber, message]
       properties:
         rowNumber: { type: integer }
         message: { type: string }
@@ -3353,53 +3354,54 @@ components:
           description: The first 20.
     ReadyEvent:
       type: object
-      required: [ type ]
+      required: [type]
       properties:
         type:
           type: string
-          enum: [ ready ]
+          enum: [ready]
     MessageNewEvent:
       type: object
-      required: [ type, message ]
+      required: [type, message]
       properties:
         type:
           type: string
-          enum: [ message.new ]
+          enum: [message.new]
         message: { $ref: '#/components/schemas/Message' }
     MessageStateEvent:
       type: object
-      required: [ type, message ]
+      required: [type, message]
       properties:
         type:
           type: string
-          enum: [ message.state ]
+          enum: [message.state]
         message: { $ref: '#/components/schemas/Message' }
     RequestUpdatedEvent:
       type: object
-      required: [ type, requestId ]
+      required: [type, requestId]
       properties:
         type:
           type: string
-          enum: [ request.updated ]
+          enum: [request.updated]
         requestId: { type: string, format: uuid }
         request: { $ref: '#/components/schemas/RequestSummary' }
       description: request is absent when the request was erased.
     NotificationNewEvent:
       type: object
-      required: [ type, notificationId ]
+      required: [type, notificationId]
       properties:
         type:
           type: string
-          enum: [ notification.new ]
+          enum: [notification.new]
         notificationId: { type: string, format: uuid }
     SocketAuthentication:
       type: object
       description: The first frame that the app sends on /ws.
-      required: [ accessToken ]
+      required: [accessToken]
       properties:
         accessToken: { type: string }
     SocketEvent:
-      description: A frame that the server sends on /ws. It sends ready after authentication, and again
+      description:
+        A frame that the server sends on /ws. It sends ready after authentication, and again
         whenever events may have been missed.
       oneOf:
         - $ref: '#/components/schemas/ReadyEvent'
