@@ -1,3 +1,4 @@
+import { hasUsableChannel } from './clientContact';
 import type { PickedFile } from './device/FilePickers';
 import { generateId } from './id';
 import type { Schema } from './schema';
@@ -68,7 +69,5 @@ export function getUnreachableReason(
   if (!client.preferredChannel) {
     return 'noContact';
   }
-  return client.preferredChannel === 'whatsapp' && !client.hasWhatsappConsent
-    ? 'noConsent'
-    : undefined;
+  return hasUsableChannel(client) ? undefined : 'noConsent';
 }

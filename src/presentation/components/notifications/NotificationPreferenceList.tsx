@@ -8,7 +8,7 @@ import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { OptionSheet } from '../common/OptionSheet';
 import { Section } from '../common/Section';
-import { Toggle } from '../common/Toggle';
+import { ToggleRow } from '../common/ToggleRow';
 
 type Preferences = Schema<'NotificationPreferences'>;
 
@@ -70,26 +70,20 @@ function ReminderSection({ preferences, onChange }: Props) {
 
 function EmailSection({ preferences, onChange }: Props) {
   const isUnverified = useAccountQuery().data?.isEmailVerified === false;
-  const label = t('notifications.settings.emailFallback');
   return (
     <Section title={t('notifications.settings.email')}>
       <ListGroup>
-        <ListRow
-          title={label}
+        <ToggleRow
+          title={t('notifications.settings.emailFallback')}
           subtitle={
             isUnverified
               ? t('notifications.settings.emailUnverified')
               : undefined
           }
-          accessory={
-            <Toggle
-              label={label}
-              value={preferences.isEmailFallbackEnabled}
-              needsConnection
-              onChange={isEnabled =>
-                onChange({ isEmailFallbackEnabled: isEnabled })
-              }
-            />
+          value={preferences.isEmailFallbackEnabled}
+          needsConnection
+          onChange={isEnabled =>
+            onChange({ isEmailFallbackEnabled: isEnabled })
           }
         />
       </ListGroup>
@@ -114,23 +108,15 @@ function KindSection({ preferences: { mutedKinds }, onChange }: Props) {
   return (
     <Section title={t('notifications.settings.kinds')}>
       <ListGroup>
-        {KINDS.map(kind => {
-          const label = t(`notifications.settings.kind.${kind}`);
-          return (
-            <ListRow
-              key={kind}
-              title={label}
-              accessory={
-                <Toggle
-                  label={label}
-                  value={!mutedKinds.includes(kind)}
-                  needsConnection
-                  onChange={isEnabled => setKindEnabled(kind, isEnabled)}
-                />
-              }
-            />
-          );
-        })}
+        {KINDS.map(kind => (
+          <ToggleRow
+            key={kind}
+            title={t(`notifications.settings.kind.${kind}`)}
+            value={!mutedKinds.includes(kind)}
+            needsConnection
+            onChange={isEnabled => setKindEnabled(kind, isEnabled)}
+          />
+        ))}
       </ListGroup>
       <AppText variant="secondary">
         {t('notifications.settings.kindsHint')}

@@ -4,6 +4,7 @@ import { FormikProvider } from 'formik';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { suggestAppointmentKind } from '../../../domain/appointmentKind';
 import { generateId } from '../../../domain/id';
 import { getFirstName } from '../../../domain/personName';
 import type { Schema } from '../../../domain/schema';
@@ -76,7 +77,7 @@ export function OfferEditor({ title, request, appointment }: Props) {
   const form = useForm<PricingValues & { kind: Schema<'AppointmentKind'> }>({
     initialValues: {
       ...getPricingValues(billing),
-      kind: appointment?.kind ?? 'tattoo',
+      kind: appointment?.kind ?? suggestAppointmentKind(request),
     },
     validationSchema: createPricingSchema(billing.currency),
     onSubmit: sendOffer,

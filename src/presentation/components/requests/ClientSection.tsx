@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import User from 'lucide-react-native/icons/user';
+import { getContactAddress } from '../../../domain/clientContact';
 import { getFirstName } from '../../../domain/personName';
 import type { Schema } from '../../../domain/schema';
 import { t } from '../../i18n';
@@ -8,16 +9,10 @@ import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
 
-function formatContact({
-  preferredChannel,
-  email,
-  whatsappNumber,
-}: Schema<'Client'>): string {
-  if (!preferredChannel) {
-    return t('requests.detail.noContactHint');
-  }
-  const address = preferredChannel === 'email' ? email : whatsappNumber;
-  return `${t(`common.channel.${preferredChannel}`)} · ${address}`;
+function formatContact(client: Schema<'Client'>): string {
+  return client.preferredChannel
+    ? `${t(`common.channel.${client.preferredChannel}`)} · ${getContactAddress(client)}`
+    : t('requests.detail.noContactHint');
 }
 
 function formatHistory({

@@ -20,7 +20,11 @@ export function RequestDetailFooter({
           variant={primaryAction ? 'secondary' : 'primary'}
           style={styles.button}
         />
-        {request.hasUnreadMessages && <UnreadDot style={styles.unreadDot} />}
+        {request.hasUnreadMessages && (
+          <UnreadDot
+            style={[styles.unreadDot, !primaryAction && styles.unreadDotOnGold]}
+          />
+        )}
       </View>
       {primaryAction && (
         <Button
@@ -49,4 +53,5 @@ const styles = StyleSheet.create({
     borderColor: colors.screen,
     pointerEvents: 'none',
   },
+  unreadDotOnGold: { backgroundColor: colors.text },
 });

@@ -149,6 +149,17 @@ it('sends the kind of a further appointment', async () => {
   expect(await sendAndReadBody()).toMatchObject({ kind: 'touchUp' });
 });
 
+it('defaults to a touch-up once every planned appointment is completed', async () => {
+  renderOffer(
+    buildRequest({
+      status: 'confirmed',
+      appointments: [buildAppointment({ status: 'completed' })],
+    }),
+  );
+
+  expect(await screen.findByRole('radio', { name: 'Touch-up' })).toBeChecked();
+});
+
 it('offers new dates with the duration of the appointment', async () => {
   renderOffer(
     buildRequest({

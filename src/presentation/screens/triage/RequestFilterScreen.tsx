@@ -5,7 +5,6 @@ import { Columns } from '../../components/common/Columns';
 import { FormContent } from '../../components/common/FormContent';
 import { Header } from '../../components/common/Header';
 import { ListGroup } from '../../components/common/ListGroup';
-import { ListRow } from '../../components/common/ListRow';
 import { MoneyField } from '../../components/common/MoneyField';
 import { OptionSheet } from '../../components/common/OptionSheet';
 import { PickerField } from '../../components/common/PickerField';
@@ -14,7 +13,7 @@ import {
   TextField,
   type TextFieldProps,
 } from '../../components/common/TextField';
-import { Toggle } from '../../components/common/Toggle';
+import { ToggleRow } from '../../components/common/ToggleRow';
 import { useForm } from '../../hooks/useForm';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { t } from '../../i18n';
@@ -112,15 +111,10 @@ export function RequestFilterScreen({
           )}
         />
         <ListGroup>
-          <ListRow
+          <ToggleRow
             title={t('triage.filter.shortlistedOnly')}
-            accessory={
-              <Toggle
-                label={t('triage.filter.shortlistedOnly')}
-                value={form.values.isShortlisted}
-                onChange={isOn => form.setFieldValue('isShortlisted', isOn)}
-              />
-            }
+            value={form.values.isShortlisted}
+            onChange={isOn => form.setFieldValue('isShortlisted', isOn)}
           />
         </ListGroup>
         <TextField
