@@ -48,7 +48,7 @@ test('manual confirmation and new booking', async ({ page }) => {
   await captureScreen(page, 'new-booking-details');
 });
 
-test('walk-in without contact details', async ({ page, context }) => {
+test('walk-in without contact details', async ({ page }) => {
   await openTab(page, 'Calendar');
   await pressButton(page, 'Add to calendar');
   await pressButton(page, 'Walk-in now');

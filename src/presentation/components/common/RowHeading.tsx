@@ -1,17 +1,10 @@
-import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTimeDerivedValue } from '../../hooks/useTimeDerivedValue';
 import { formatAge } from '../../i18n/timeText';
 import { useWallClock } from '../../providers/profile';
 import { typography } from '../../theme';
 import { AppText } from './AppText';
 import { UnreadDot } from './UnreadDot';
-
-const AGE_UPDATE_INTERVAL_MS = 30_000;
-
-function subscribeToTime(listener: () => void): () => void {
-  const timer = setInterval(listener, AGE_UPDATE_INTERVAL_MS);
-  return () => clearInterval(timer);
-}
 
 interface Props {
   title: string;
@@ -28,9 +21,7 @@ export function RowHeading({
   isUnread,
 }: Props) {
   const clock = useWallClock();
-  const age = useSyncExternalStore(subscribeToTime, () =>
-    formatAge(clock, timestamp),
-  );
+  const age = useTimeDerivedValue(() => formatAge(clock, timestamp));
   return (
     <View style={styles.row}>
       <AppText
