@@ -2525,7 +2525,8 @@ components:
       enum: [reschedule, offerSlot, complete, cancel, markNoShow]
     ConsentState:
       type: string
-      enum: [notRequired, unsigned, signed, underage]
+      enum: [notRequired, unsigned, signed, answeredYes, underage]
+      description: answeredYes is a signed record with a Yes to a health question.
     Appointment:
       type: object
       required:

@@ -18,6 +18,8 @@ const (
 	StateUnsigned    State = "unsigned"
 	StateSigned      State = "signed"
 	StateUnderage    State = "underage"
+	// StateAnsweredYes is the record of an adult who answered Yes to a health question.
+	StateAnsweredYes State = "answeredYes"
 )
 
 // Status is the consent state of one appointment, with its record once it is signed.
@@ -42,9 +44,11 @@ func LoadStates(db *gorm.DB, artistID uuid.UUID, appointments []model.Appointmen
 		RecordID      *uuid.UUID
 		AppointmentID *uuid.UUID
 		IsUnderage    bool
+		HasYesAnswer  bool
 	}
 	err := db.Raw(`
-		SELECT settings.is_enabled, records.id AS record_id, records.appointment_id, records.is_underage
+		SELECT settings.is_enabled, records.id AS record_id, records.appointment_id, records.is_underage,
+		       jsonb_path_match(records.answers, '$.*.boolean == true') IS TRUE AS has_yes_answer
 		FROM consent_settings settings
 		LEFT JOIN consent_records records ON records.artist_id = settings.artist_id AND records.appointment_id IN ?
 		WHERE settings.artist_id = ?`, appointmentIDs, artistID).Scan(&rows).Error
@@ -67,6 +71,8 @@ func LoadStates(db *gorm.DB, artistID uuid.UUID, appointments []model.Appointmen
 		state := StateSigned
 		if row.IsUnderage {
 			state = StateUnderage
+		} else if row.HasYesAnswer {
+			state = StateAnsweredYes
 		}
 		statuses[*row.AppointmentID] = Status{State: state, RecordID: row.RecordID}
 	}

@@ -43,3 +43,19 @@ func TestLoadStates_FlagsSignerUnder18(t *testing.T) {
 		assert.Equal(t, []contract.ConsentState{expected}, f.listStates())
 	}
 }
+
+func TestLoadStates_FlagsYesToHealthQuestion(t *testing.T) {
+	t.Parallel()
+	for answer, expected := range map[string]contract.ConsentState{"no": "signed", "yes": "answeredYes"} {
+		f := startFixture(t)
+		question := testserver.JSON{"kind": "custom", "label": "Any allergies?", "type": "yesNo", "required": true}
+		f.artist.Put("/consent-form", testserver.JSON{"isEnabled": true, "text": consentText, "questions": []testserver.JSON{question}}).
+			RequireStatus(http.StatusOK)
+		path, fields := f.FillConsentForm(f.requestID)
+		fields.Set(f.GetPage(path).ParseHTML().Find("input[type=radio]").AttrOr("name", ""), answer)
+
+		f.PostForm(path, fields)
+
+		assert.Equal(t, []contract.ConsentState{expected}, f.listStates())
+	}
+}

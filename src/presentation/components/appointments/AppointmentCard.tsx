@@ -3,6 +3,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { isConsentWarning } from '../../../domain/consentState';
 import type { Schema } from '../../../domain/schema';
 import { getDurationMin } from '../../../domain/WallClock';
 import { t } from '../../i18n';
@@ -31,7 +32,7 @@ function ConsentRow({ appointment }: Pick<Props, 'appointment'>) {
       title={t('appointments.consent.title')}
       icon={FilePen}
       value={t(`appointments.consent.${consentState}`)}
-      isDestructive={consentState === 'underage'}
+      isDestructive={isConsentWarning(consentState)}
       onPress={
         recordId
           ? () => navigation.navigate('ConsentRecord', { recordId })

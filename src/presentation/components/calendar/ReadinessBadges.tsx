@@ -1,3 +1,4 @@
+import { isConsentWarning } from '../../../domain/consentState';
 import type { Schema } from '../../../domain/schema';
 import { t } from '../../i18n';
 import { AppointmentStatusBadge } from '../appointments/AppointmentStatusBadge';
@@ -26,8 +27,11 @@ export function ReadinessBadges({
       {consentState === 'unsigned' && (
         <Badge label={t('calendar.readiness.unsigned')} />
       )}
-      {consentState === 'underage' && (
-        <Badge label={t('appointments.consent.underage')} tone="danger" />
+      {isConsentWarning(consentState) && (
+        <Badge
+          label={t(`appointments.consent.${consentState}`)}
+          tone="danger"
+        />
       )}
       {isReady && (
         <Badge label={t('calendar.readiness.ready')} tone="success" />

@@ -3,6 +3,7 @@ import { t } from '../../i18n';
 import { useWallClock } from '../../providers/profile';
 import { Columns } from './Columns';
 import { DateField } from './DateField';
+import { FieldFrame } from './FieldFrame';
 import { PickerField } from './PickerField';
 import { TimeSheet } from './TimeSheet';
 
@@ -30,28 +31,31 @@ export function DateTimeField({
   const minuteOfDay = clock.getMinuteOfDay(value);
 
   return (
-    <Columns weights={[3, 2]}>
-      <DateField
-        label={dateLabel}
-        value={date}
-        min={minDate}
-        error={error}
-        onChange={nextDate => onChange(clock.getInstant(nextDate, minuteOfDay))}
-      />
-      <PickerField
-        label={timeLabel}
-        valueText={clock.formatTime(value)}
-        renderSheet={onClose => (
-          <TimeSheet
-            title={timeLabel}
-            value={minuteOfDay}
-            onSelect={nextMinute =>
-              onChange(clock.getInstant(date, nextMinute))
-            }
-            onClose={onClose}
-          />
-        )}
-      />
-    </Columns>
+    <FieldFrame error={error}>
+      <Columns weights={[3, 2]}>
+        <DateField
+          label={dateLabel}
+          value={date}
+          min={minDate}
+          onChange={nextDate =>
+            onChange(clock.getInstant(nextDate, minuteOfDay))
+          }
+        />
+        <PickerField
+          label={timeLabel}
+          valueText={clock.formatTime(value)}
+          renderSheet={onClose => (
+            <TimeSheet
+              title={timeLabel}
+              value={minuteOfDay}
+              onSelect={nextMinute =>
+                onChange(clock.getInstant(date, nextMinute))
+              }
+              onClose={onClose}
+            />
+          )}
+        />
+      </Columns>
+    </FieldFrame>
   );
 }

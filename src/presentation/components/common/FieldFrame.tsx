@@ -13,14 +13,14 @@ export interface FieldFrameProps {
   isOptional?: boolean;
 }
 
-/** The label above a control, and its hint or error below. */
+/** The label above a control, and its hint or error below. A group of labelled fields omits `label`. */
 export function FieldFrame({
   label,
   hint,
   error,
   isOptional = false,
   children,
-}: PropsWithChildren<FieldFrameProps>) {
+}: PropsWithChildren<Partial<FieldFrameProps>>) {
   const frameRef = useRef<View>(null);
   const invalidFields = useContext(InvalidFieldsContext);
 
@@ -37,15 +37,17 @@ export function FieldFrame({
 
   return (
     <View ref={frameRef} collapsable={false} style={styles.frame}>
-      <AppText variant="label">
-        {label}
-        {isOptional && (
-          <AppText variant="secondary" style={styles.optional}>
-            {' '}
-            {t('common.optional')}
-          </AppText>
-        )}
-      </AppText>
+      {label ? (
+        <AppText variant="label">
+          {label}
+          {isOptional && (
+            <AppText variant="secondary" style={styles.optional}>
+              {' '}
+              {t('common.optional')}
+            </AppText>
+          )}
+        </AppText>
+      ) : null}
       {children}
       {error ? (
         <View accessible role="alert" aria-live="polite" style={styles.error}>

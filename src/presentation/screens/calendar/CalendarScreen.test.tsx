@@ -33,6 +33,7 @@ it.each([
   [{ consentState: 'signed' }, 'Ready'],
   [{ depositState: 'paid', consentState: 'unsigned' }, 'Consent due'],
   [{ depositState: 'due' }, 'Deposit due'],
+  [{ consentState: 'answeredYes' }, 'Health note'],
   [{ consentState: 'underage' }, 'Under 18'],
   [{ status: 'cancelled', isNoShow: true }, 'No-show'],
 ] as const)(

@@ -12,6 +12,7 @@ export const appointments = {
     notRequired: 'Not needed',
     unsigned: 'Not signed yet',
     signed: 'Signed',
+    answeredYes: 'Health note',
     underage: 'Under 18',
   },
   actions: {
