@@ -28,10 +28,10 @@ func (s *Service) GetProfile(ctx context.Context, artistID uuid.UUID) (Profile, 
 	return Profile{Artist: artist, Faqs: faqs}, err
 }
 
-// ListFaqs returns the FAQs of an artist in display order.
+// ListFaqs returns the Question and Answer of each FAQ of an artist in display order.
 func (s *Service) ListFaqs(ctx context.Context, artistID uuid.UUID) ([]model.Faq, error) {
 	var faqs []model.Faq
-	if err := s.DB.WithContext(ctx).Order("position").Find(&faqs, "artist_id = ?", artistID).Error; err != nil {
+	if err := s.DB.WithContext(ctx).Select("question", "answer").Order("position").Find(&faqs, "artist_id = ?", artistID).Error; err != nil {
 		return nil, fmt.Errorf("list FAQs of artist %s: %w", artistID, err)
 	}
 	return faqs, nil

@@ -62,7 +62,8 @@ func buildOptOut(artistID uuid.UUID, contact Contact) optOut {
 // loadOptOuts returns the opt-outs of addresses for every artist. A normalised address has no comma.
 func loadOptOuts(db *gorm.DB, addresses ...string) ([]optOut, error) {
 	var optOuts []optOut
-	err := db.Raw(`SELECT artist_id, address FROM unnest(string_to_array(?, ',')) AS address
+	// The subquery hides the number of addresses from the planner, which would otherwise plan each call.
+	err := db.Raw(`SELECT artist_id, address FROM unnest(string_to_array((SELECT ?::text), ',')) AS address
 		JOIN opt_outs ON address_hash = hash_text(address)`, strings.Join(addresses, ",")).Scan(&optOuts).Error
 	if err != nil {
 		return nil, fmt.Errorf("load opt-outs of %d addresses: %w", len(addresses), err)

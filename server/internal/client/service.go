@@ -13,7 +13,10 @@ import (
 	"needlebook/server/internal/model"
 )
 
-const summaryColumns = `clients.*,
+// listedColumns are the columns that a list row shows or sorts by.
+const listedColumns = "id, name, search_name, email, whatsapp_number, preferred_channel, allergies, is_submission_denied"
+
+const derivedColumns = `
 	(SELECT count(*) FROM booking_requests WHERE client_id = clients.id) AS request_count,
 	to_json(NULLIF(ARRAY(SELECT allergy_answer FROM booking_requests
 		WHERE client_id = clients.id AND allergy_answer <> '' ORDER BY submitted_at, id), '{}')) AS allergy_answers,
@@ -52,7 +55,7 @@ type sortKey struct {
 func (s *Service) Get(ctx context.Context, artistID, clientID uuid.UUID) (Detail, error) {
 	db := s.DB.WithContext(ctx)
 	var detail Detail
-	err := selectSummaries(db, artistID).Take(&detail.Summary, "clients.id = ?", clientID).Error
+	err := selectSummaries(db, artistID, "clients.*").Take(&detail.Summary, "clients.id = ?", clientID).Error
 	if err != nil {
 		return Detail{}, fmt.Errorf("load client %s: %w", clientID, err)
 	}
@@ -62,7 +65,7 @@ func (s *Service) Get(ctx context.Context, artistID, clientID uuid.UUID) (Detail
 	return detail, err
 }
 
-// List returns the clients that match search, ordered by name.
+// List returns the clients that match search, ordered by name. Of the stored columns, only listedColumns are set.
 func (s *Service) List(
 	ctx context.Context, artistID uuid.UUID, search string, page database.PageRequest,
 ) (database.Page[Summary], error) {
@@ -72,7 +75,7 @@ func (s *Service) List(
 }
 
 func loadPage(db *gorm.DB, artistID uuid.UUID, search string, page database.PageRequest) (database.Page[Summary], error) {
-	query := selectSummaries(db, artistID).Scopes(MatchName(search))
+	query := selectSummaries(db, artistID, listedColumns).Scopes(MatchName(search))
 	if page.Cursor != "" {
 		after, err := database.DecodeCursor[sortKey](page.Cursor)
 		if err != nil {
@@ -89,6 +92,6 @@ func loadPage(db *gorm.DB, artistID uuid.UUID, search string, page database.Page
 	})
 }
 
-func selectSummaries(db *gorm.DB, artistID uuid.UUID) *gorm.DB {
-	return db.Table("clients").Select(summaryColumns).Where("clients.artist_id = ?", artistID)
+func selectSummaries(db *gorm.DB, artistID uuid.UUID, storedColumns string) *gorm.DB {
+	return db.Table("clients").Select(storedColumns+","+derivedColumns).Where("clients.artist_id = ?", artistID)
 }

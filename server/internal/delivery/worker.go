@@ -13,8 +13,10 @@ import (
 const (
 	// maxConcurrentSends applies to each channel of each Worker.
 	maxConcurrentSends = 48
-	minPollInterval    = 2 * time.Millisecond
-	maxPollInterval    = 200 * time.Millisecond
+	// minLeaseCount is the free capacity at which a backlog is leased again, so that its sends share a statement.
+	minLeaseCount   = 8
+	minPollInterval = 2 * time.Millisecond
+	maxPollInterval = 200 * time.Millisecond
 )
 
 // Worker sends due deliveries. Each channel has its own loop and capacity, so that a slow channel
@@ -68,7 +70,7 @@ func (w *Worker) dispatchChannel(ctx context.Context, channel model.Channel) {
 	defer attempts.Wait()
 
 	for ctx.Err() == nil {
-		if capacity := maxConcurrentSends - len(semaphore); capacity > 0 {
+		if capacity := maxConcurrentSends - len(semaphore); capacity >= minLeaseCount {
 			rows, err := w.service.leaseDue(detachedCtx, channel, capacity)
 			if err != nil {
 				slog.ErrorContext(ctx, "outbox cannot lease deliveries", "error", err)

@@ -6,6 +6,8 @@ import (
 	"github.com/bojanz/currency"
 )
 
+var amountFormatter, wholeAmountFormatter = newFormatter(currency.DefaultDigits), newFormatter(0)
+
 // FormatMoney returns text such as "€420" or "$99.50". It panics on an unknown currencyCode,
 // which the profile refuses on save.
 func FormatMoney(amountMinor int64, currencyCode string) string {
@@ -13,9 +15,14 @@ func FormatMoney(amountMinor int64, currencyCode string) string {
 	if err != nil {
 		panic(fmt.Errorf("format amount in currency %q: %w", currencyCode, err))
 	}
-	formatter := currency.NewFormatter(currency.NewLocale("en"))
 	if amount.Equal(amount.RoundTo(0, currency.RoundDown)) {
-		formatter.MinDigits = 0
+		return wholeAmountFormatter.Format(amount)
 	}
-	return formatter.Format(amount)
+	return amountFormatter.Format(amount)
+}
+
+func newFormatter(minDigits uint8) *currency.Formatter {
+	formatter := currency.NewFormatter(currency.NewLocale("en"))
+	formatter.MinDigits = minDigits
+	return formatter
 }

@@ -37,7 +37,8 @@ type ItemInput struct {
 
 // ListItems returns the portfolio in display order.
 func (s *Service) ListItems(ctx context.Context, artistID uuid.UUID) ([]model.PortfolioItem, error) {
-	return loadItems(s.DB.WithContext(ctx), artistID)
+	// The public page reads this on every visit, so the columns that nothing shows are left out.
+	return loadItems(s.DB.WithContext(ctx).Omit("artist_id", "position", "created_at"), artistID)
 }
 
 // CreateItem publishes an unattached image at the start of the portfolio.
