@@ -91,7 +91,7 @@ func (s *Service) loadAppointmentViews(db *gorm.DB, artistID uuid.UUID, appointm
 
 func (s *Service) loadRequestContexts(db *gorm.DB, artistID uuid.UUID, requestIDs []uuid.UUID) (map[uuid.UUID]requestContext, error) {
 	var summaries []Summary
-	if err := selectSummaries(db, artistID).Where("booking_requests.id IN ?", requestIDs).Find(&summaries).Error; err != nil {
+	if err := database.MatchOwnedIDs(joinClientNames(db), artistID, requestIDs).Find(&summaries).Error; err != nil {
 		return nil, fmt.Errorf("load %d requests: %w", len(requestIDs), err)
 	}
 	requests := make([]model.BookingRequest, len(summaries))

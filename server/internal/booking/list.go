@@ -123,10 +123,13 @@ func (s *Service) CountRequests(ctx context.Context, artistID uuid.UUID) (Counts
 }
 
 func selectSummaries(db *gorm.DB, artistID uuid.UUID) *gorm.DB {
+	return joinClientNames(db).Where("booking_requests.artist_id = ?", artistID)
+}
+
+func joinClientNames(db *gorm.DB) *gorm.DB {
 	return db.Table("booking_requests").
 		Select("booking_requests.*, clients.name AS client_name").
-		Joins("JOIN clients ON clients.id = booking_requests.client_id AND clients.artist_id = booking_requests.artist_id").
-		Where("booking_requests.artist_id = ?", artistID)
+		Joins("JOIN clients ON clients.id = booking_requests.client_id")
 }
 
 func applyFilter(query *gorm.DB, filter Filter) *gorm.DB {
@@ -134,7 +137,8 @@ func applyFilter(query *gorm.DB, filter Filter) *gorm.DB {
 		query = query.Where("status IN ?", filter.Statuses)
 	}
 	if search := strings.TrimSpace(filter.Search); search != "" {
-		query = query.Scopes(client.MatchName(search))
+		// The trigram index starts with the artist.
+		query = query.Where("clients.artist_id = booking_requests.artist_id").Scopes(client.MatchName(search))
 	}
 	query = addOptionalCondition(query, "strpos(normalize_search_text(placement), normalize_search_text(?)) > 0", trimToOptional(filter.Placement))
 	query = addOptionalCondition(query, "client_id = ?", filter.ClientID)

@@ -10,6 +10,7 @@ import (
 
 	"needlebook/server/internal/apperror"
 	"needlebook/server/internal/artist"
+	"needlebook/server/internal/database"
 	"needlebook/server/internal/model"
 )
 
@@ -78,7 +79,9 @@ func lockDecidedRequests(tx *gorm.DB, artistID uuid.UUID, batch []Decision) erro
 	for index, decision := range batch {
 		requestIDs[index] = decision.RequestID
 	}
-	err := tx.Exec("SELECT FROM booking_requests WHERE artist_id = ? AND id IN ? ORDER BY id FOR NO KEY UPDATE", artistID, requestIDs).Error
+	var lockedIDs []uuid.UUID
+	err := database.MatchOwnedIDs(tx.Model(&model.BookingRequest{}), artistID, requestIDs).
+		Clauses(database.ForNoKeyUpdate).Order("id").Pluck("id", &lockedIDs).Error
 	if err != nil {
 		return fmt.Errorf("lock %d requests: %w", len(requestIDs), err)
 	}

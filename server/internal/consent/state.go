@@ -46,11 +46,12 @@ func LoadStates(db *gorm.DB, artistID uuid.UUID, appointments []model.Appointmen
 		IsUnderage    bool
 		HasYesAnswer  bool
 	}
+	// database.MatchOwnedIDs gives the reason for IS NOT DISTINCT FROM.
 	err := db.Raw(`
 		SELECT settings.is_enabled, records.id AS record_id, records.appointment_id, records.is_underage,
 		       jsonb_path_match(records.answers, '$.*.boolean == true') IS TRUE AS has_yes_answer
 		FROM consent_settings settings
-		LEFT JOIN consent_records records ON records.artist_id = settings.artist_id AND records.appointment_id IN ?
+		LEFT JOIN consent_records records ON records.artist_id IS NOT DISTINCT FROM settings.artist_id AND records.appointment_id IN ?
 		WHERE settings.artist_id = ?`, appointmentIDs, artistID).Scan(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("load consent states of artist %s: %w", artistID, err)

@@ -24,6 +24,13 @@ func LockOwned[Row any](tx *gorm.DB, artistID, id uuid.UUID) (Row, error) {
 	return LoadOwned[Row](tx.Clauses(ForNoKeyUpdate), artistID, id)
 }
 
+// MatchOwnedIDs restricts query to the rows of artistID among ids. No index serves IS NOT DISTINCT FROM:
+// with an equality, a plan cached for an artist of average size would read every row of a large one.
+func MatchOwnedIDs(query *gorm.DB, artistID uuid.UUID, ids []uuid.UUID) *gorm.DB {
+	table := clause.Table{Name: clause.CurrentTable}
+	return query.Where("?.id IN ? AND ?.artist_id IS NOT DISTINCT FROM ?", table, ids, table, artistID)
+}
+
 // DeleteOwned deletes the row with id. That of another artist is not found.
 func DeleteOwned[Row any](db *gorm.DB, artistID, id uuid.UUID) error {
 	var row Row
