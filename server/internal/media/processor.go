@@ -51,6 +51,9 @@ func (p *Processor) encodeVariants(ctx context.Context, source *io.SectionReader
 	if _, err := source.ReadAt(content, 0); err != nil {
 		return nil, fmt.Errorf("read spooled upload: %w", err)
 	}
+	// This thread may be the one that polled the network. Yielding wakes another to take that over;
+	// otherwise other requests wait up to 10 ms for the runtime to notice.
+	runtime.Gosched()
 	normalized, err := decodeNormalized(content)
 	if err != nil {
 		return nil, err
