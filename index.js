@@ -18,6 +18,7 @@ import { nativeShareDialog } from './src/infrastructure/sharing/nativeShareDialo
 const appVersion = `${getVersion()} (${getBuildNumber()})`;
 const crashReporter = createCrashReporter(appVersion);
 const backend = createBackend(readServerUrl(), keychainTokenStorage);
+const pushGateway = createPushGateway(backend.api);
 
 /** @type {import('./src/domain/device/Services').Services} */
 const services = {
@@ -28,7 +29,7 @@ const services = {
   documentPicker: nativeDocumentPicker,
   imageCache: expoImageCache,
   imagePicker: nativeImagePicker,
-  pushGateway: createPushGateway(backend.api),
+  pushGateway,
   shareDialog: nativeShareDialog,
   socketConnector: webSocketConnector,
 };
@@ -37,5 +38,5 @@ function PhoneApp() {
   return <App backend={backend} services={services} />;
 }
 
-registerBackgroundHandlers(services.pushGateway);
+registerBackgroundHandlers(pushGateway);
 registerRootComponent(PhoneApp);
