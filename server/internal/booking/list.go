@@ -16,7 +16,9 @@ import (
 )
 
 // listedColumns are the columns that a list row shows or sorts by. Scanning is most of the cost of a page.
-const listedColumns = `booking_requests.id, status, client_id, clients.name AS client_name, flash_design_id, idea,
+// The client name is a subquery, which runs for the rows of the page only: a join would precede any sort.
+const listedColumns = `booking_requests.id, status, client_id,
+	(SELECT name FROM clients WHERE clients.id = booking_requests.client_id), flash_design_id, idea,
 	placement, size_cm, budget_minor, currency, cover_image_id, is_first_tattoo, is_shortlisted,
 	has_unread_messages, submitted_at, updated_at`
 
@@ -55,7 +57,8 @@ func (s *Service) ListRequests(ctx context.Context, artistID uuid.UUID, filter F
 }
 
 func loadRequestPage(db *gorm.DB, artistID uuid.UUID, filter Filter, sort Sort, page database.PageRequest) (database.Page[Summary], error) {
-	query, err := applySort(applyFilter(selectSummaries(db, artistID), filter), sort, page.Cursor)
+	requests := db.Table("booking_requests").Where("booking_requests.artist_id = ?", artistID)
+	query, err := applySort(applyFilter(requests, filter), sort, page.Cursor)
 	if err != nil {
 		return database.Page[Summary]{}, err
 	}
@@ -89,7 +92,9 @@ func scanListedColumns(query *gorm.DB) (summaries []Summary, err error) {
 // GetSummary returns one request as a list shows it.
 func (s *Service) GetSummary(ctx context.Context, artistID, requestID uuid.UUID) (Summary, error) {
 	var summary Summary
-	if err := selectSummaries(s.DB.WithContext(ctx), artistID).Take(&summary, "booking_requests.id = ?", requestID).Error; err != nil {
+	err := joinClientNames(s.DB.WithContext(ctx)).
+		Take(&summary, "booking_requests.artist_id = ? AND booking_requests.id = ?", artistID, requestID).Error
+	if err != nil {
 		return summary, fmt.Errorf("load request %s: %w", requestID, err)
 	}
 	return summary, nil
@@ -122,10 +127,6 @@ func (s *Service) CountRequests(ctx context.Context, artistID uuid.UUID) (Counts
 	return counts, nil
 }
 
-func selectSummaries(db *gorm.DB, artistID uuid.UUID) *gorm.DB {
-	return joinClientNames(db).Where("booking_requests.artist_id = ?", artistID)
-}
-
 func joinClientNames(db *gorm.DB) *gorm.DB {
 	return db.Table("booking_requests").
 		Select("booking_requests.*, clients.name AS client_name").
@@ -138,7 +139,8 @@ func applyFilter(query *gorm.DB, filter Filter) *gorm.DB {
 	}
 	if search := strings.TrimSpace(filter.Search); search != "" {
 		// The trigram index starts with the artist.
-		query = query.Where("clients.artist_id = booking_requests.artist_id").Scopes(client.MatchName(search))
+		query = query.Joins("JOIN clients ON clients.id = client_id AND clients.artist_id = booking_requests.artist_id").
+			Scopes(client.MatchName(search))
 	}
 	query = addOptionalCondition(query, "strpos(normalize_search_text(placement), normalize_search_text(?)) > 0", trimToOptional(filter.Placement))
 	query = addOptionalCondition(query, "client_id = ?", filter.ClientID)
