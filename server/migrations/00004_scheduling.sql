@@ -59,6 +59,7 @@ ALTER TABLE booking_requests
     ADD COLUMN last_payment_kind   text NOT NULL DEFAULT '',
     ADD COLUMN deposit_reminder_id uuid;
 CREATE INDEX booking_requests_outstanding_deposits ON booking_requests (artist_id, deposit_due_at, id)
+    INCLUDE (currency, deposit_minor, paid_minor)
     WHERE status = 'confirmed' AND deposit_minor > paid_minor AND last_payment_kind NOT IN ('refund', 'forfeit');
 CREATE INDEX booking_requests_unnotified_deposits ON booking_requests (deposit_due_at)
     WHERE status = 'confirmed' AND deposit_minor > paid_minor AND last_payment_kind NOT IN ('refund', 'forfeit')
