@@ -26,6 +26,10 @@ const (
 	feedRefreshInterval = "PT1H"
 )
 
+// feedColumns are the columns that buildFeed and addEvent read. The other fields of a feedEntry are zero.
+const feedColumns = `appointments.id, kind, appointments.status, start_at, end_at, address, revision,
+	appointments.updated_at, clients.name AS client_name, placement`
+
 type feedEntry struct {
 	model.Appointment
 	ClientName string
@@ -75,7 +79,7 @@ func (s *Service) RenderFeed(ctx context.Context, feedToken string) (string, err
 	}
 	var entries []feedEntry
 	err = db.Table("appointments").
-		Select("appointments.*, clients.name AS client_name, booking_requests.placement").
+		Select(feedColumns).
 		Joins("JOIN booking_requests ON booking_requests.id = appointments.request_id").
 		Joins("JOIN clients ON clients.id = booking_requests.client_id").
 		Where("appointments.artist_id = ? AND appointments.status <> ? AND appointments.start_at > ?",
