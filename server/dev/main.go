@@ -5,7 +5,6 @@ package main
 import (
 	"cmp"
 	"context"
-	"errors"
 	"flag"
 	"fmt"
 	"log/slog"
@@ -56,7 +55,7 @@ func listenAndServe(parsed options) error {
 	return runServer(ctx, listener, parsed)
 }
 
-func runServer(ctx context.Context, listener net.Listener, parsed options) (err error) {
+func runServer(ctx context.Context, listener net.Listener, parsed options) error {
 	localURL, err := buildLocalURL(listener.Addr())
 	if err != nil {
 		return err
@@ -83,7 +82,7 @@ func runServer(ctx context.Context, listener net.Listener, parsed options) (err 
 	if err != nil {
 		return err
 	}
-	defer func() { err = errors.Join(err, replica.Close()) }()
+	defer replica.Close()
 	clientInbox.App = replica
 	replica.Services.Realtime.CheckOrigin = isSocketOriginAllowed
 

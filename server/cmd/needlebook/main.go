@@ -58,7 +58,7 @@ func runCommand(command string, environment map[string]string) error {
 	}
 }
 
-func runServer(ctx context.Context, environment map[string]string) (err error) {
+func runServer(ctx context.Context, environment map[string]string) error {
 	settings, err := config.ParseProduction(environment)
 	if err != nil {
 		return err
@@ -76,7 +76,7 @@ func runServer(ctx context.Context, environment map[string]string) (err error) {
 	if err != nil {
 		return err
 	}
-	defer func() { err = errors.Join(err, replica.Close()) }()
+	defer replica.Close()
 
 	listener, err := app.Listen(ctx, settings.HTTPAddr)
 	if err != nil {

@@ -5,7 +5,6 @@ import (
 	"context"
 	"database/sql"
 	"errors"
-	"fmt"
 	"log/slog"
 	"net/http"
 
@@ -106,12 +105,12 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 	return a, nil
 }
 
-// Close releases the database connections.
-func (a *App) Close() error {
+// Close releases the database connections. One that the database has already cut reports an
+// error as it closes, which does not make the shutdown a failure.
+func (a *App) Close() {
 	if err := a.pool.Close(); err != nil {
-		return fmt.Errorf("close database pool: %w", err)
+		slog.Warn("database connection did not close cleanly", "error", err)
 	}
-	return nil
 }
 
 func (a *App) isWhatsappAvailable() bool {

@@ -46,7 +46,9 @@ it('drops the oldest query that exceeds the size limit', () => {
 
 it('keeps a query that is always persisted before a newer one', () => {
   const queryClient = createQueryClient();
-  queryClient.setQueryDefaults(['profile'], { meta: { persistence: 'always' } });
+  queryClient.setQueryDefaults(['profile'], {
+    meta: { persistence: 'always' },
+  });
   queryClient.setQueryData(['profile'], LARGE_TEXT, { updatedAt: 1 });
   queryClient.setQueryData(['newer'], LARGE_TEXT, { updatedAt: 2 });
 
@@ -67,11 +69,13 @@ it('keeps the first two pages of a list', () => {
 });
 
 it('keeps the data of a failed refetch without its error', async () => {
-  const queryClient = await createClientWithFailedRefetch(new ConnectionError());
-
-  expect(persistAndRestore(queryClient).getQueryState(['request'])).toMatchObject(
-    { data: 'cached', status: 'success', error: null },
+  const queryClient = await createClientWithFailedRefetch(
+    new ConnectionError(),
   );
+
+  expect(
+    persistAndRestore(queryClient).getQueryState(['request']),
+  ).toMatchObject({ data: 'cached', status: 'success', error: null });
 });
 
 it('omits a resource that the server has deleted', async () => {
