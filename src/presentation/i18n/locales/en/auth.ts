@@ -55,7 +55,7 @@ export const auth = {
   magicLink: {
     title: 'Sign in by email',
     signedInTitle: 'Confirm it’s you',
-    instruction: 'Tap the link in it, or type its code. We sent it to',
+    instruction: 'Use the link or the code we sent to',
     verifying: 'Signing you in',
     confirmTitle: 'Sign in with this link?',
     confirmMessage:

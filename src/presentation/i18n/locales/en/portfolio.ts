@@ -84,7 +84,7 @@ export const portfolio = {
   },
   healed: {
     title: 'Healed photos',
-    permitted: 'Happy for you to post it',
+    permitted: 'You may post it',
     notPermitted: 'For your eyes only',
     sentOn: 'Sent {{date}}',
     publish: 'Add to portfolio',
